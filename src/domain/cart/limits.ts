@@ -1,0 +1,10 @@
+export const MAX_PRICE_YEN = 9_999_999;
+export const MAX_QUANTITY = 99;
+export const MAX_LABEL_LENGTH = 40;
+export const MAX_ITEM_COUNT = 200;
+export const MAX_TOTAL_YEN = 999_999_999;
+export const MAX_BUDGET_YEN = 99_999_999;
+export const MAX_DISCOUNT_PERCENT = 99;
+export const MIN_MULTI_BUY_UNIT_COUNT = 2;
+export const MAX_COUPON_COUNT = 20;
+export const MAX_CERTIFICATE_COUNT = 99;
