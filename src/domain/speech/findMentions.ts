@@ -1,0 +1,69 @@
+import { classifyCount, isImpliedCount } from './classifyCount';
+import { classifyDiscount, classifyHalfPrice, isDiscountAmount } from './classifyDiscount';
+import { classifyRate, classifyTaxWord, isProductPercentage } from './classifyTax';
+import { AMBIGUITY, type Mention, type Statement } from './mentions';
+import { type Amount, isWordEnding, type Term } from './tokens';
+
+/** Classifies `amount`, which is `terms[index]` and has no unit. */
+function classifyBareNumber(terms: readonly Term[], index: number, amount: Amount) {
+  const previous = terms[index - 1];
+  if (previous?.kind === 'sizeLabel') return null;
+  if (previous?.kind === 'taxLabel') return classifyRate(terms, index, amount);
+  if (isImpliedCount(terms, index, amount)) return classifyCount(terms, index, amount);
+
+  const endsName =
+    isWordEnding(terms, index) || (previous?.kind === 'ingredient' && amount.gap === 'none');
+  // LG21, 正一 and おせん are names even when no other number is spoken.
+  const isShort = amount.text.length <= (amount.script === 'hiragana' ? 3 : 1);
+  if (endsName && (isShort || /[a-z]$/.test(previous?.text ?? ''))) return null;
+  return { type: 'bareNumber', value: amount.value, endsName } as const;
+}
+
+function classifyAmount(terms: readonly Term[], index: number, amount: Amount): Statement | null {
+  if (amount.unit === 'percent' && isProductPercentage(terms, index)) return null;
+  if (isDiscountAmount(terms, index)) return classifyDiscount(terms, index, amount);
+  switch (amount.unit) {
+    case 'yen':
+      return { type: 'price', value: amount.value };
+    case 'count':
+      return classifyCount(terms, index, amount);
+    case 'percent':
+      return classifyRate(terms, index, amount);
+    case 'none':
+      return classifyBareNumber(terms, index, amount);
+    case 'size':
+      // 100gあたり198円 is not the price of an item.
+      return [terms[index - 1]?.kind, terms[index + 1]?.kind].includes('perUnit')
+        ? AMBIGUITY
+        : null;
+    case 'name':
+      return null;
+    case 'unknown':
+      if (terms[index - 1]?.kind === 'times') return classifyCount(terms, index, amount);
+      return amount.value === 1 ? null : { type: 'unknownAmount' };
+    case 'tenths':
+    case 'invalid':
+      return AMBIGUITY;
+  }
+}
+
+function classifyTerm(terms: readonly Term[], index: number, term: Term): Statement | null {
+  switch (term.kind) {
+    case 'amount':
+      return classifyAmount(terms, index, term);
+    case 'halfPrice':
+      return classifyHalfPrice(terms, index);
+    case 'unsupported':
+      return AMBIGUITY;
+    default:
+      return classifyTaxWord(terms, index);
+  }
+}
+
+/** Returns what each term states about the item. Product names and sizes state nothing. */
+export function findMentions(terms: readonly Term[]): Mention[] {
+  return terms.flatMap((term, index) => {
+    const statement = classifyTerm(terms, index, term);
+    return statement ? [{ ...statement, index }] : [];
+  });
+}
