@@ -26,7 +26,7 @@ export function CameraPreview({
   const [device, setDevice] = useState<CameraDevice>();
   const [statusType, setStatusType] = useState<CameraStatus['type']>('starting');
   const isRunning = isActive && statusType === 'running';
-  const hasTorch = device?.hasTorch ?? false;
+  const hasTorch = statusType === 'running' && device?.hasTorch === true;
   const frameOutput = useTextFrameOutput({ isRunning, viewSize, targetFrame, onTextFrame });
 
   // useCameraDevice returns undefined both while loading and when there is no camera.

@@ -4,7 +4,6 @@ import { splitLineByTypeSize } from './splitLineByTypeSize';
 
 import type { Rect, TextLine } from '@/domain/priceTag/types';
 
-
 /**
  * The minimum distance from a box to the crop's edges, as a fraction of its glyph size. In 1,980
  * cut after the comma, 980 starts up to a comma's width from the edge.

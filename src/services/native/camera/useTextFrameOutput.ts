@@ -8,7 +8,6 @@ import {
 } from 'react-native-vision-camera-ocr-plus';
 import { scheduleOnRN } from 'react-native-worklets';
 
-
 import type { CameraPreviewProps } from '../../types';
 
 import { extractTextLines } from './extractTextLines';

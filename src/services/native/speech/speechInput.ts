@@ -1,7 +1,6 @@
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 
-
 import type { SpeechAvailability, SpeechInput } from '../../types';
 
 import { RecognitionSession } from './RecognitionSession';
