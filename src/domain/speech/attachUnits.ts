@@ -1,12 +1,15 @@
+import { MAX_QUANTITY } from '../cart/limits';
+
 import {
+  type Amount,
   type AmountUnit,
   isAttachedWord,
-  isPlainWord,
+  isEnglishWord,
   type NumeralToken,
   type Term,
   type Token,
 } from './tokens';
-import { GENERIC_COUNTERS, PACKAGE_COUNTERS } from './vocabulary/keywords';
+import { COUNTER_HOMOPHONES, GENERIC_COUNTERS, PACKAGE_COUNTERS } from './vocabulary/keywords';
 
 const UNITS_BY_KEYWORD: Partial<Record<Token['kind'], AmountUnit>> = {
   yen: 'yen',
@@ -14,84 +17,108 @@ const UNITS_BY_KEYWORD: Partial<Record<Token['kind'], AmountUnit>> = {
   percent: 'percent',
   tenths: 'tenths',
   sizeUnit: 'size',
+  packageUnit: 'unknown',
   foreignCurrency: 'invalid',
   vagueNumber: 'invalid',
 };
 const ENGLISH_PLURAL = /^[a-z]{2,}[^su']s$/;
+/** Up to this value, 割引 after a numeral is a number of tenths and not a label: 2割引, 50割引. */
+const MAX_TENTHS = 20;
 
-/** Returns the unit that `word`, the token after `numeral`, names; null when it names none. */
-function getSpokenUnit(numeral: NumeralToken, word?: Token, nextWord?: Token): AmountUnit | null {
-  if (word === undefined || word.gap === 'punctuation') return null;
+/** A numeral and the two tokens after it. `word` is undefined after punctuation. */
+interface Context {
+  numeral: NumeralToken;
+  word: Token | undefined;
+  nextWord: Token | undefined;
+}
+
+function findKeywordUnit({ word, nextWord }: Context): AmountUnit | null {
+  if (word === undefined) return null;
   if (word.kind === 'yenSign') return nextWord?.kind === 'numeral' ? null : 'yen';
+  if (COUNTER_HOMOPHONES.includes(word.text)) return 'count';
   if (word.kind === 'unknown' && ENGLISH_PLURAL.test(word.text)) return 'count';
-  const unit = UNITS_BY_KEYWORD[word.kind] ?? null;
-  if (unit !== 'count' && unit !== 'tenths') return unit;
+  return UNITS_BY_KEYWORD[word.kind] ?? null;
+}
+
+/** Returns the unit that `word` names, given the word after it; null when it names none. */
+function findSpokenUnit(context: Context): AmountUnit | null {
+  const { numeral, word, nextWord } = context;
+  const unit = findKeywordUnit(context);
+  if (word === undefined || (unit !== 'count' && unit !== 'tenths')) return unit;
 
   const isPackage = nextWord?.gap === 'none' && PACKAGE_COUNTERS.includes(nextWord.text);
   if (unit === 'count' && (isPackage || nextWord?.kind === 'sizeSuffix')) return 'size';
-  // 五本指 and 十割そば are names, but 三本買う has the same form.
-  const mayBeName =
-    numeral.script !== 'arabic' &&
-    isAttachedWord(nextWord) &&
-    !GENERIC_COUNTERS.includes(word.text);
-  return mayBeName ? 'unknown' : unit;
+  if (!isAttachedWord(nextWord) || GENERIC_COUNTERS.includes(word.text)) return unit;
+  // The counter is the first letter of a word: A4コピー用紙, マルコメ.
+  if (/^[ァ-ヺ][ァ-ー]/.test(`${word.text}${nextWord?.text}`) && word.text.length === 1)
+    return 'name';
+  // 三玉うどん and 十割そば are names, but 三本もらう has the same form.
+  return numeral.script === 'arabic' ? unit : 'unknown';
 }
 
-/** Returns the unit of a `numeral` that is followed by `word`, which is not a unit. */
-function getImpliedUnit(numeral: NumeralToken, word: Token | undefined): AmountUnit {
-  if (word?.kind === 'sizeSuffix' && word.gap !== 'punctuation') return 'size';
-  if (word?.kind === 'discountLabel' && /^[割わ]/.test(word.text) && word.gap !== 'punctuation') {
-    return numeral.value <= 20 ? 'tenths' : 'none';
+/** Returns the unit of a numeral whose next word is not a unit. */
+function inferUnit({ numeral, word, nextWord }: Context): AmountUnit {
+  if (word?.kind === 'sizeSuffix') return 'size';
+  if (word?.kind === 'discountLabel' && /^[割わ]/.test(word.text)) {
+    return numeral.value <= MAX_TENTHS ? 'tenths' : 'none';
   }
-  if (!isPlainWord(word)) return 'none';
-  if (word.gap === 'space' && /^[a-z]/.test(word.text) && numeral.value < 100) return 'unknown';
-  if (word.gap !== 'none') return 'none';
-  return numeral.script === 'arabic' ? 'unknown' : 'name';
+  if (isAttachedWord(word)) return numeral.script === 'arabic' ? 'unknown' : 'name';
+  if (isEnglishWord(word) && numeral.value <= MAX_QUANTITY) return 'unknown';
+  // One kanji, a particle and a word: 一の蔵, 千と千尋.
+  const startsName = numeral.script === 'kanji' && /^.[のと]$/.test(`${numeral.text}${word?.text}`);
+  return startsName && nextWord?.gap === 'none' ? 'name' : 'none';
 }
 
-/** Returns the unit of an amount after a yen sign. `¥2983個` and `¥2k` are invalid. */
-function getPrefixedUnit(spokenUnit: AmountUnit | null, word: Token | undefined): AmountUnit {
+/** Returns whether `prefix` makes `numeral` inexact or foreign: 数百円, $5. */
+function isInvalidPrefix(prefix: Term | undefined, numeral: NumeralToken): boolean {
+  if (prefix?.kind === 'foreignCurrency') return /^[$€£]$/.test(prefix.text);
+  return prefix?.kind === 'vagueNumber' && numeral.gap !== 'punctuation';
+}
+
+/** Returns the unit of a numeral after a yen sign. `¥2983個` and `¥2k` are invalid. */
+function getPrefixedUnit({ word }: Context, spokenUnit: AmountUnit | null): AmountUnit {
   if (spokenUnit === 'yen' || word?.gap !== 'none') return 'yen';
-  const hasLatinSuffix = word.kind === 'unknown' && /^[a-z]/.test(word.text);
-  return spokenUnit !== null || hasLatinSuffix ? 'invalid' : 'yen';
+  return spokenUnit !== null || isEnglishWord(word) ? 'invalid' : 'yen';
 }
 
-/** Replaces each numeral, with its sign and unit, by one amount. */
+/** Removes the yen and minus signs at the end of `terms` and returns them. */
+function popSigns(terms: Term[]): Term[] {
+  let start = terms.length;
+  while (terms[start - 1]?.kind === 'yenSign' || terms[start - 1]?.kind === 'minus') start -= 1;
+  return terms.splice(start);
+}
+
+function createAmount(context: Context, signs: readonly Term[], prefix: Term | undefined): Amount {
+  const { numeral, word } = context;
+  const spokenUnit = findSpokenUnit(context);
+  const unit = signs.some(({ kind }) => kind === 'yenSign')
+    ? getPrefixedUnit(context, spokenUnit)
+    : (spokenUnit ?? inferUnit(context));
+  return {
+    ...numeral,
+    kind: 'amount',
+    value: signs.some(({ kind }) => kind === 'minus') ? -numeral.value : numeral.value,
+    gap: (signs[0] ?? numeral).gap,
+    unit: isInvalidPrefix(prefix, numeral) ? 'invalid' : unit,
+    unitText: unit === spokenUnit ? (word?.text ?? '') : '',
+  };
+}
+
+/** Replaces each numeral, with its signs and unit, by one amount. */
 export function attachUnits(tokens: readonly Token[]): Term[] {
   const terms: Term[] = [];
-  let consumedIndex = -1;
+  let unitIndex = -1;
   tokens.forEach((token, index) => {
-    if (index === consumedIndex) return;
     if (token.kind !== 'numeral') {
-      terms.push(token);
+      if (index !== unitIndex) terms.push(token);
       return;
     }
-
-    const prefixes: Term[] = [];
-    while (['yenSign', 'minus'].includes(terms[terms.length - 1]?.kind ?? '')) {
-      prefixes.unshift(...terms.splice(-1));
-    }
-    const word = tokens[index + 1];
-    const spokenUnit = getSpokenUnit(token, word, tokens[index + 2]);
-    let unit = spokenUnit ?? getImpliedUnit(token, word);
-    if (prefixes.some(({ kind }) => kind === 'yenSign')) unit = getPrefixedUnit(spokenUnit, word);
-    if (isInvalidPrefix(terms[terms.length - 1], token)) unit = 'invalid';
-    if (unit === spokenUnit) consumedIndex = index + 1;
-
-    terms.push({
-      ...token,
-      kind: 'amount',
-      value: prefixes.some(({ kind }) => kind === 'minus') ? -token.value : token.value,
-      gap: (prefixes[0] ?? token).gap,
-      unit,
-      unitText: unit === spokenUnit ? (word?.text ?? '') : '',
-    });
+    const word = tokens[index + 1]?.gap === 'punctuation' ? undefined : tokens[index + 1];
+    const context = { numeral: token, word, nextWord: tokens[index + 2] };
+    const signs = popSigns(terms);
+    const amount = createAmount(context, signs, terms[terms.length - 1]);
+    if (amount.unitText !== '') unitIndex = index + 1;
+    terms.push(amount.unit === 'name' ? { ...token, kind: 'unknown' } : amount);
   });
   return terms;
-}
-
-/** Returns whether `previous` makes `numeral` inexact or foreign: 数百円, $5. */
-function isInvalidPrefix(previous: Term | undefined, numeral: NumeralToken): boolean {
-  if (previous?.kind === 'foreignCurrency') return /^[$€£]$/.test(previous.text);
-  return previous?.kind === 'vagueNumber' && numeral.gap !== 'punctuation';
 }

@@ -1,7 +1,8 @@
 import { TAX_RATES } from '../cart/types';
 
-import { AMBIGUITY, type Statement } from './mentions';
-import { type Amount, isAttachedWord, isPlainWord, isWordEnding, type Term } from './tokens';
+import { isDiscountAmount } from './classifyDiscount';
+import { AMBIGUITY, type Statement, UNKNOWN_AMOUNT } from './mentions';
+import { type Amount, isAttachedWord, isEnglishWord, isWordEnding, type Term } from './tokens';
 
 const INCLUDED: Statement = { type: 'basis', basis: 'included' };
 const EXCLUDED: Statement = { type: 'basis', basis: 'excluded' };
@@ -10,15 +11,17 @@ function findTaxRate(value: number) {
   return TAX_RATES.find((taxRate) => taxRate === value);
 }
 
-function isTaxReference(term: Term | undefined): boolean {
+/** Returns whether `terms[index]` is a tax word or a rate. */
+function isTaxReference(terms: readonly Term[], index: number): boolean {
+  const term = terms[index];
   if (term?.kind !== 'amount') return term?.kind === 'taxLabel';
-  return term.unit === 'percent' && findTaxRate(term.value) !== undefined;
+  const isRate = term.unit === 'percent' && findTaxRate(term.value) !== undefined;
+  return isRate && !isDiscountAmount(terms, index);
 }
 
 /** Classifies `terms[index]` when it is a word about tax. */
 export function classifyTaxWord(terms: readonly Term[], index: number): Statement | null {
-  const next = terms[index + 1];
-  const isInsideWord = isWordEnding(terms, index) || isAttachedWord(next);
+  const isInsideWord = isWordEnding(terms, index) || isAttachedWord(terms[index + 1]);
   switch (terms[index]?.kind) {
     case 'taxIncluded':
       return INCLUDED;
@@ -29,9 +32,9 @@ export function classifyTaxWord(terms: readonly Term[], index: number): Statemen
     case 'excluded':
       return isInsideWord ? null : EXCLUDED;
     case 'including':
-      return isTaxReference(next) ? INCLUDED : null;
+      return isTaxReference(terms, index + 1) ? INCLUDED : null;
     case 'excluding':
-      return isTaxReference(next) ? EXCLUDED : null;
+      return isTaxReference(terms, index + 1) ? EXCLUDED : null;
     case 'nonTaxable':
       return { type: 'rate', taxRate: 0 };
     case 'standardRate':
@@ -53,11 +56,16 @@ export function isProductPercentage(terms: readonly Term[], index: number): bool
 }
 
 /** Classifies `amount`, which is `terms[index]` and is a percentage or follows a tax word. */
-export function classifyRate(terms: readonly Term[], index: number, amount: Amount): Statement {
+export function classifyRate(
+  terms: readonly Term[],
+  index: number,
+  amount: Amount,
+): Statement | null {
   const next = terms[index + 1];
   const taxRate = findTaxRate(amount.value);
   const isLabelled = terms[index - 1]?.kind === 'taxLabel' || next?.kind === 'taxLabel';
-  if (taxRate === undefined) return isLabelled ? AMBIGUITY : { type: 'unknownAmount' };
-  const modifiesWord = isAttachedWord(next) || (isPlainWord(next) && /^[a-z]/.test(next.text));
-  return modifiesWord && !isLabelled ? { type: 'unknownAmount' } : { type: 'rate', taxRate };
+  if (isLabelled) return taxRate === undefined ? AMBIGUITY : { type: 'rate', taxRate };
+  const modifiesWord = isAttachedWord(next) || isEnglishWord(next);
+  if (taxRate === undefined) return modifiesWord ? null : UNKNOWN_AMOUNT;
+  return modifiesWord ? UNKNOWN_AMOUNT : { type: 'rate', taxRate };
 }

@@ -14,11 +14,11 @@ function concatenateDigits(parts: Parts): number {
 
 /** Evaluates 二九八 or にーきゅーはち. */
 function evaluateJapaneseDigits(parts: Parts): number {
-  const isTooShort = parts.length < MIN_SPOKEN_DIGIT_COUNT && parts.some((p) => isKana(p.script));
-  return isTooShort && parts[0]?.value !== 0 ? NaN : concatenateDigits(parts);
+  const isSpoken = parts.some((part) => isKana(part.script));
+  return isSpoken && parts.length < MIN_SPOKEN_DIGIT_COUNT ? NaN : concatenateDigits(parts);
 }
 
-/** Evaluates "ninety eight", or 98 and 2 as the pairs of digits in "two ninety eight". */
+/** Evaluates "ninety eight", "two ninety eight", "two oh five" or "two nine eight". */
 function evaluateEnglishDigits(parts: Parts): number {
   if (parts.some((part) => part.script === 'arabic')) return NaN;
   const groups: number[] = [];
@@ -33,6 +33,19 @@ function evaluateEnglishDigits(parts: Parts): number {
   if (groups.length === 2) return first > 0 && second >= 10 ? first * 100 + second : NaN;
   if (groups.length === 3 && second === 0 && third < 10) return first * 100 + third;
   return concatenateDigits(parts);
+}
+
+/** Evaluates `parts` without a multiplier. No parts are 0. */
+function evaluateDigits(parts: Parts): number {
+  const pointIndex = parts.findIndex((part) => part.kind === 'decimalPoint');
+  if (pointIndex !== -1) {
+    const decimals = parts.slice(pointIndex + 1);
+    const fraction = concatenateDigits(decimals) / 10 ** decimals.length;
+    return evaluateDigits(parts.slice(0, pointIndex)) + fraction;
+  }
+  if (parts.length <= 1) return parts[0]?.value ?? 0;
+  const isEnglish = parts.some((part) => part.script === 'latin');
+  return isEnglish ? evaluateEnglishDigits(parts) : evaluateJapaneseDigits(parts);
 }
 
 /** Returns the exclusive upper bound of the coefficient of `multiplier`. */
@@ -54,11 +67,7 @@ export function evaluateNumeral(parts: Parts): number {
   const [multiplier] = parts
     .filter((part) => part.kind === 'multiplier')
     .sort((left, right) => right.value - left.value);
-  if (multiplier === undefined) {
-    if (parts.length <= 1) return parts[0]?.value ?? 0;
-    const isEnglish = parts.some((part) => part.script === 'latin');
-    return isEnglish ? evaluateEnglishDigits(parts) : evaluateJapaneseDigits(parts);
-  }
+  if (multiplier === undefined) return evaluateDigits(parts);
 
   const index = parts.indexOf(multiplier);
   const coefficient =
@@ -69,6 +78,6 @@ export function evaluateNumeral(parts: Parts): number {
     coefficient < getCoefficientLimit(multiplier) &&
     remainder < multiplier.value &&
     (Number.isInteger(coefficient) || (remainder === 0 && multiplier.value >= 1e3));
-  // A coefficient has at most two decimals, so rounding only removes floating-point error.
-  return isWellFormed ? Math.round(coefficient * multiplier.value) + remainder : NaN;
+  // toFixed removes the floating-point error of a product such as 1.11 × 10,000.
+  return isWellFormed ? Number((coefficient * multiplier.value).toFixed(6)) + remainder : NaN;
 }

@@ -1,11 +1,15 @@
-import { classifyCount, isImpliedCount } from './classifyCount';
+import { classifyCount, classifyUnknownUnit, isImpliedCount } from './classifyCount';
 import { classifyDiscount, classifyHalfPrice, isDiscountAmount } from './classifyDiscount';
 import { classifyRate, classifyTaxWord, isProductPercentage } from './classifyTax';
-import { AMBIGUITY, type Mention, type Statement } from './mentions';
+import { AMBIGUITY, type Mention, type Statement, UNKNOWN_AMOUNT } from './mentions';
 import { type Amount, isWordEnding, type Term } from './tokens';
 
 /** Classifies `amount`, which is `terms[index]` and has no unit. */
-function classifyBareNumber(terms: readonly Term[], index: number, amount: Amount) {
+function classifyBareNumber(
+  terms: readonly Term[],
+  index: number,
+  amount: Amount,
+): Statement | null {
   const previous = terms[index - 1];
   if (previous?.kind === 'sizeLabel') return null;
   if (previous?.kind === 'taxLabel') return classifyRate(terms, index, amount);
@@ -13,10 +17,15 @@ function classifyBareNumber(terms: readonly Term[], index: number, amount: Amoun
 
   const endsName =
     isWordEnding(terms, index) || (previous?.kind === 'ingredient' && amount.gap === 'none');
-  // LG21, 正一 and おせん are names even when no other number is spoken.
-  const isShort = amount.text.length <= (amount.script === 'hiragana' ? 3 : 1);
-  if (endsName && (isShort || /[a-z]$/.test(previous?.text ?? ''))) return null;
-  return { type: 'bareNumber', value: amount.value, endsName } as const;
+  const bareNumber: Statement = { type: 'bareNumber', value: amount.value, endsName };
+  if (!endsName) return bareNumber;
+  // LG21 is a name, りんご3 may be a quantity, and 牛乳238 may be a price.
+  if (/[a-z]$/.test(previous?.text ?? '')) return null;
+  if (amount.text.length === 1) {
+    return amount.script === 'arabic' ? UNKNOWN_AMOUNT : null;
+  }
+  const isSyllable = amount.script === 'hiragana' && amount.text.length <= 3;
+  return isSyllable ? null : bareNumber;
 }
 
 function classifyAmount(terms: readonly Term[], index: number, amount: Amount): Statement | null {
@@ -39,8 +48,7 @@ function classifyAmount(terms: readonly Term[], index: number, amount: Amount): 
     case 'name':
       return null;
     case 'unknown':
-      if (terms[index - 1]?.kind === 'times') return classifyCount(terms, index, amount);
-      return amount.value === 1 ? null : { type: 'unknownAmount' };
+      return classifyUnknownUnit(terms, index, amount);
     case 'tenths':
     case 'invalid':
       return AMBIGUITY;

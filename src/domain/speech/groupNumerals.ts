@@ -3,14 +3,23 @@ import { getScript, isKana } from './scripts';
 import { isNumeralPart, type NumeralPart, type Token } from './tokens';
 
 /** Kana numerals that also end many words or are particles: あなご, かに, えびせん. */
-const WORD_ENDING_PATTERN = /^(?:.|せん|ぜん|まる)$/;
+const WORD_ENDING_PATTERN = /^(?:.|じゅう|せん|ぜん|まる)$/;
 const NON_PRICE_UNITS: readonly Token['kind'][] = ['counter', 'percent', 'tenths', 'sizeUnit'];
-const UNITS: readonly Token['kind'][] = [...NON_PRICE_UNITS, 'yen', 'discountLabel'];
+const UNITS: readonly Token['kind'][] = [
+  ...NON_PRICE_UNITS,
+  'yen',
+  'discountLabel',
+  'discountSuffix',
+];
 
 interface Group {
   parts: [NumeralPart, ...NumeralPart[]];
   /** Whether the first part may be the end of the preceding kana word. */
   mayEndWord: boolean;
+}
+
+function mayBeParticle(part: NumeralPart): boolean {
+  return part.text === 'に' && part.gap === 'none';
 }
 
 function mayEndKanaWord(part: NumeralPart, previous: Token | undefined): boolean {
@@ -33,8 +42,7 @@ function canLeaveKana({ parts, mayEndWord }: Group, next: NumeralPart): boolean 
   if (parts.some((part) => !isKana(part.script))) return true;
   if (mayEndWord || Number.isNaN(evaluateNumeral(parts))) return false;
   if (parts.length > 1) return true;
-  const isParticle = first.text === 'に' && first.gap === 'none';
-  return next.script === 'kanji' && next.gap === 'none' && !isParticle;
+  return next.script === 'kanji' && next.gap === 'none' && !mayBeParticle(first);
 }
 
 function canExtendGroup(group: Group, tokens: readonly Token[], index: number): boolean {
@@ -83,8 +91,12 @@ function createToken(group: Group, previous?: Token, next?: Token): Token {
   return { kind: 'numeral', text, value, script, gap };
 }
 
-/** Returns whether `part` cannot start a numeral: the まん of ピーマン, or the interjection "oh". */
-function isInvalidStart(part: NumeralPart): boolean {
+/**
+ * Returns whether `part`, which `rest` follows, cannot start a numeral: the まん of ピーマン, the
+ * particle of 昼ごはんにろっぴゃく, or the interjection "oh".
+ */
+function isInvalidStart(part: NumeralPart, rest: readonly Token[]): boolean {
+  if (mayBeParticle(part)) return rest[0]?.kind === 'digit' && rest[1]?.kind === 'multiplier';
   return part.text === 'oh' || (isKana(part.script) && part.value >= 1e4);
 }
 
@@ -98,8 +110,9 @@ export function groupNumerals(allTokens: readonly Token[]): Token[] {
     index += 1;
     if (!isNumeralPart(token)) {
       output.push(token);
-    } else if (isInvalidStart(token)) {
-      output.push({ kind: 'unknown', text: token.text, gap: token.gap });
+    } else if (isInvalidStart(token, tokens.slice(index, index + 2))) {
+      const kind = mayBeParticle(token) ? 'filler' : 'unknown';
+      output.push({ kind, text: token.text, gap: token.gap });
     } else {
       const group: Group = { parts: [token], mayEndWord: mayEndKanaWord(token, previous) };
       for (let next = tokens[index]; isNumeralPart(next); next = tokens[index]) {

@@ -6,7 +6,7 @@ import { PRODUCT_NAMES } from './vocabulary/productNames';
 
 export type LexiconEntry =
   | { kind: WordToken['kind']; text: string }
-  | { kind: 'digit' | 'multiplier' | 'nativeCount'; text: string; value: number };
+  | { kind: 'digit' | 'multiplier' | 'decimalPoint' | 'nativeCount'; text: string; value: number };
 
 /** Returns each spelling in `table` with its value, hiragana spellings also in katakana. */
 export function listSpellings(table: NumeralTable): { text: string; value: number }[] {
@@ -26,6 +26,7 @@ export const LEXICON: readonly LexiconEntry[] = [
   ...listSpellings(DIGITS).map((entry) => ({ ...entry, kind: 'digit' as const })),
   ...listSpellings(MULTIPLIERS).map((entry) => ({ ...entry, kind: 'multiplier' as const })),
   ...listSpellings(NATIVE_COUNTS).map((entry) => ({ ...entry, kind: 'nativeCount' as const })),
+  { kind: 'decimalPoint', text: 'point', value: NaN },
 ];
 
 /** Entries by their first character, longest first. */

@@ -1,13 +1,17 @@
 import { listSpellings } from './lexicon';
+import { getScript, isKana } from './scripts';
 import { SLANG_DIGITS } from './vocabulary/numerals';
 
 const digitsBySpelling = new Map(
   listSpellings(SLANG_DIGITS).map(({ text, value }) => [text, value]),
 );
-const DIGIT = `(${[...digitsBySpelling.keys()].join('|')})`;
+const spellings = [...digitsBySpelling.keys()];
+const DIGIT = `(${spellings.join('|')})`;
+/** The digit before ぱ is kana, because 25パー is a percentage. */
+const KANA_DIGIT = `(${spellings.filter((text) => isKana(getScript(text.charAt(0)))).join('|')})`;
 const FINAL_EIGHT = '(?:ぱ|パ)(?!っく|ック|ーせん|ーセン|ち|チ)[ーあぁアァ]?';
 const SLANG_PATTERN = new RegExp(
-  `^(?:${DIGIT}?${DIGIT} ?${DIGIT}|(きゅっ|キュッ))${FINAL_EIGHT}(まる|マル)?`,
+  `^(?:${DIGIT}?${DIGIT} ?${KANA_DIGIT}|(きゅっ|キュッ))${FINAL_EIGHT}(まる|マル)?`,
 );
 
 /**

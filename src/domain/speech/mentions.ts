@@ -21,6 +21,7 @@ export type Mention = Statement & { index: number };
 export type MentionOf<Type extends Mention['type']> = Extract<Mention, { type: Type }>;
 
 export const AMBIGUITY: Statement = { type: 'ambiguity' };
+export const UNKNOWN_AMOUNT: Statement = { type: 'unknownAmount' };
 
 export function filterMentions<Type extends Mention['type']>(
   mentions: readonly Mention[],

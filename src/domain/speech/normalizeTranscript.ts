@@ -1,6 +1,7 @@
 import { CONTRACTED_KANJI } from './vocabulary/numerals';
 
 const CONTRACTED_KANJI_PATTERN = new RegExp(`[${Object.keys(CONTRACTED_KANJI).join('')}]`, 'g');
+const FRACTION_PATTERN = /(^|\D)[1-8一二三四六八](?:\/|分の)[1-8一二三](?!\d)/g;
 
 /** Reduces width, case, spacing and hyphens to the forms that the vocabulary uses. */
 export function normalizeTranscript(transcript: string): string {
@@ -8,6 +9,8 @@ export function normalizeTranscript(transcript: string): string {
     .normalize('NFKC')
     .toLowerCase()
     .replace(CONTRACTED_KANJI_PATTERN, (kanji) => CONTRACTED_KANJI[kanji] ?? kanji)
+    .replace(FRACTION_PATTERN, '$1半') // A portion: 白菜1/4.
+    .replace(/よ(?=えん|円)/g, 'よん') // 4 is read よ before 円.
     .replace(/\s+/g, ' ')
     .replace(/[‐–—−]/g, '-')
     .replace(/’/g, "'")

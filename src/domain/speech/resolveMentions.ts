@@ -20,11 +20,14 @@ function resolvePrice(mentions: readonly Mention[]): PriceMention | null {
 /** Returns whether `mention` leaves the reading in doubt, given the `price`. */
 function isDoubtful(mention: Mention, price: PriceMention): boolean {
   if (mention.type === 'unknownAmount') return mention.index > price.index;
-  // `1 980円` may be ¥1,980. After the price, `298円 3` is a quantity.
-  if (mention.type === 'bareNumber') return mention.index < price.index && !mention.endsName;
-  return mention.type === 'ambiguity';
+  if (mention.type !== 'bareNumber') return mention.type === 'ambiguity';
+  // `100円 りんご12` may state a quantity, and `1 980円` may be ¥1,980.
+  return mention.endsName
+    ? mention.index > price.index && mention.value <= MAX_QUANTITY
+    : mention.index < price.index;
 }
 
+/** Returns the counts, including a number without a unit after the price: `298円 3`. */
 function listCounts(mentions: readonly Mention[], price: PriceMention): MentionOf<'count'>[] {
   return mentions.flatMap((mention) => {
     if (mention.type === 'count') return [mention];

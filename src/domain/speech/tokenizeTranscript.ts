@@ -4,8 +4,8 @@ import { getScript } from './scripts';
 import type { Token } from './tokens';
 
 const ARABIC_RUN = /^\.?\d+(?:[,.]\d+)*/;
-/** `1.980` is excluded: its period may be a decimal point or a thousands separator. */
-const WELL_FORMED_ARABIC = /^(?:\d+|\d{1,3}(?:,\d{3})+)(?:\.\d{1,2})?$/;
+/** `1.000` is excluded: its period may be a decimal point or a thousands separator. */
+const WELL_FORMED_ARABIC = /^(?:\d+|\d{1,3}(?:,\d{3})+)(?:\.(?!000$)\d+)?$/;
 const LATIN_WORD = /^[a-z][a-z']*/;
 
 function parseArabicDigits(digits: string): number {

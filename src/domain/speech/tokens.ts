@@ -14,9 +14,9 @@ export interface WordToken extends TokenBase {
 
 /** One element of a numeral: a run of Arabic digits, 二, ひゃく or "ninety". */
 export interface NumeralPart extends TokenBase {
-  kind: 'digit' | 'multiplier';
+  kind: 'digit' | 'multiplier' | 'decimalPoint';
   script: Script;
-  /** NaN for malformed Arabic digits, such as `1,98`. */
+  /** NaN for a decimal point and for malformed Arabic digits, such as `1,98`. */
   value: number;
 }
 
@@ -47,7 +47,7 @@ export interface Amount extends Omit<NumeralToken, 'kind'> {
 export type Term = Token | Amount;
 
 export function isNumeralPart(term: Term | undefined): term is NumeralPart {
-  return term?.kind === 'digit' || term?.kind === 'multiplier';
+  return term?.kind === 'digit' || term?.kind === 'multiplier' || term?.kind === 'decimalPoint';
 }
 
 /** Returns whether `term` is a product name or a word that the vocabulary lacks. */
@@ -63,4 +63,9 @@ export function isAttachedWord(term: Term | undefined): boolean {
 /** Returns whether `terms[index]` follows a plain word with no gap. */
 export function isWordEnding(terms: readonly Term[], index: number): boolean {
   return terms[index]?.gap === 'none' && isPlainWord(terms[index - 1]);
+}
+
+/** Returns whether `term` is an English word that the vocabulary lacks, such as a product. */
+export function isEnglishWord(term: Term | undefined): term is WordToken {
+  return isPlainWord(term) && /^[a-z]/.test(term.text);
 }
