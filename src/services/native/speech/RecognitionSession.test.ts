@@ -81,6 +81,12 @@ test('calls no listener after abort', async () => {
   expect(session.onEnd).not.toHaveBeenCalled();
 });
 
+test('never opens the microphone for a session that is aborted at once', async () => {
+  speechInput.startSession('ja', { onTranscripts() {}, onEnd() {} }).abort();
+  await advanceTime(0);
+  expect(recognizer.start).not.toHaveBeenCalled();
+});
+
 test('an ended session cannot abort its successor', async () => {
   const session = await startListening();
   emitSpeechEvent('end');
