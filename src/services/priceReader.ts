@@ -9,7 +9,6 @@ import {
 } from '@/domain/priceTag/trackCandidate';
 import type { ScanCandidate, TextFrame } from '@/domain/priceTag/types';
 
-
 /** Drops the candidate when frames stop arriving, for example after a recognizer failure. */
 const CANDIDATE_TIMEOUT_MS = 1500;
 

@@ -1,12 +1,13 @@
 import { MAX_PRICE_YEN } from '../cart/limits';
-import type { PriceBasis } from '../cart/types';
+import { FOOD_TAX_RATES, type PriceBasis } from '../cart/types';
 
-import { SAME_SIZE_RATIO, type NumberPair } from './findPricePairs';
-import { PAIR_RATES, type RateMatch } from './matchTaxRates';
+import type { NumberPair } from './findPricePairs';
+import { SAME_SIZE_RATIO } from './geometry';
+import { findExactRates, type RateMatch } from './matchTaxRates';
 import {
+  getBasisKind,
   getSetting,
   hasMarker,
-  isBasisMarker,
   isNonPriceLabel,
   isPriceMarker,
   type TagNumber,
@@ -63,7 +64,7 @@ function createPairCandidate(numberPair: NumberPair): Candidate {
 }
 
 function getEvidence(number: TagNumber): Evidence | null {
-  const basisKind = number.markers.find(isBasisMarker)?.kind;
+  const basisKind = getBasisKind(number);
   if (basisKind === 'included' || basisKind === 'excluded') return 'taxMarker';
   if (number.hasYenSign || basisKind === 'base') return 'priceSign';
   const setting = getSetting(number);
@@ -73,10 +74,10 @@ function getEvidence(number: TagNumber): Evidence | null {
 
 /** Recovers the unread base price of a tax-included price with decimals: 321.84 is 298 at 8%. */
 function recoverBasePrice(candidate: Candidate): Candidate | null {
-  const { valueSen: includedSen, markers } = candidate.anchor;
-  const [rate, otherRate] = PAIR_RATES.filter((pairRate) => includedSen % (100 + pairRate) === 0);
-  if (rate === undefined || candidate.basis === 'excluded' || !markers.some(isPriceMarker))
-    return null;
+  const { valueSen: includedSen, markers, token } = candidate.anchor;
+  const isTaxFigure = markers.some(isPriceMarker) || /\d{2}[.,]\d{2}円?$/.test(token.text);
+  const [rate, otherRate] = findExactRates(includedSen);
+  if (rate === undefined || candidate.basis === 'excluded' || !isTaxFigure) return null;
   if (otherRate !== undefined) {
     return { ...candidate, priceYen: Math.floor(includedSen / 100), basis: 'included' };
   }
@@ -93,14 +94,16 @@ function recoverBasePrice(candidate: Candidate): Candidate | null {
 
 /** 14904 without a thousands separator is more likely 149.04 (138 at 8%) than ¥14,904. */
 function mayHaveLostPoint({ token, valueSen }: TagNumber): boolean {
-  return /\d{5}/.test(token.text) && (valueSen / 100) % 108 === 0;
+  return (
+    /\d{5}/.test(token.text) && FOOD_TAX_RATES.some((rate) => (valueSen / 100) % (100 + rate) === 0)
+  );
 }
 
 function createSingleCandidate(number: TagNumber): Candidate | null {
   const evidence = getEvidence(number);
   const isPoints = hasMarker(number, 'pointsLabel') && !number.hasYenSign;
   if (!evidence || isPoints || number.markers.some(isNonPriceLabel)) return null;
-  const basisKind = number.markers.find(isBasisMarker)?.kind;
+  const basisKind = getBasisKind(number);
   const candidate: Candidate = {
     anchor: number,
     evidence,

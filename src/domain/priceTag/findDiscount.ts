@@ -29,7 +29,8 @@ function getOfferBasis(offer: Candidate, { anchor, basis, pair }: Candidate): Pr
 
 /** Returns the price of `offer` in the basis of `price`, or null if it cannot be converted. */
 function getOfferPrice(offer: Candidate, price: Candidate, taxRate: TaxRate | null): number | null {
-  if (price.basis === null || getOfferBasis(offer, price) === price.basis) return offer.priceYen;
+  if (price.basis === null) return offer.pair?.excludedYen ?? offer.priceYen;
+  if (getOfferBasis(offer, price) === price.basis) return offer.priceYen;
   if (price.basis === 'excluded') return offer.pair?.excludedYen ?? null;
   if (offer.pair) return Math.floor(offer.pair.includedSen / 100);
   return taxRate === null ? null : Math.floor((offer.priceYen * (100 + taxRate)) / 100);

@@ -1,5 +1,8 @@
 import type { Rect } from './types';
 
+/** Fonts within this ratio count as one size. */
+export const SAME_SIZE_RATIO = 1.2;
+
 export function isValidBox({ x, y, width, height }: Rect): boolean {
   return Number.isFinite(x + y + width + height) && width > 0 && height > 0;
 }
@@ -8,15 +11,15 @@ export function getRight(box: Rect): number {
   return box.x + box.width;
 }
 
-export function getBottom(box: Rect): number {
+function getBottom(box: Rect): number {
   return box.y + box.height;
 }
 
-export function getCenterX(box: Rect): number {
+function getCenterX(box: Rect): number {
   return box.x + box.width / 2;
 }
 
-export function getCenterY(box: Rect): number {
+function getCenterY(box: Rect): number {
   return box.y + box.height / 2;
 }
 
@@ -39,6 +42,15 @@ export function isInFrame(box: Rect, frame: Rect): boolean {
   return measureCenterOffset(box, frame) <= 1;
 }
 
+export function isInside(box: Rect, frame: Rect): boolean {
+  return (
+    box.x >= frame.x &&
+    box.y >= frame.y &&
+    getRight(box) <= getRight(frame) &&
+    getBottom(box) <= getBottom(frame)
+  );
+}
+
 /** Whether `box` follows `origin` on the same row. The two may overlap slightly. */
 export function isRightOf(box: Rect, origin: Rect): boolean {
   const minHeight = Math.min(box.height, origin.height);
@@ -46,7 +58,7 @@ export function isRightOf(box: Rect, origin: Rect): boolean {
   return (
     overlapY >= minHeight * 0.4 &&
     box.x > getCenterX(origin) &&
-    getCenterX(box) > getRight(origin) - minHeight / 2
+    getRight(box) > getRight(origin) - minHeight / 2
   );
 }
 

@@ -12,13 +12,12 @@ export function isOnSameTag(
   candidates: readonly Candidate[],
 ): boolean {
   const gap = measureGap(box, price.anchor);
-  const isNearerOtherTag = (other: Candidate) =>
-    other.unitCount === 1 &&
-    other.anchor.fontSize >= price.anchor.fontSize * 0.7 &&
-    other.priceYen !== price.priceYen &&
-    measureGap(box, other.anchor) < gap;
-  return (
-    gap <= Math.max(price.anchor.fontSize, box.height) * MAX_TAG_GAP &&
-    !candidates.some(isNearerOtherTag)
+  if (gap > Math.max(price.anchor.fontSize, box.height) * MAX_TAG_GAP) return false;
+  return !candidates.some(
+    (other) =>
+      other.unitCount === 1 &&
+      other.anchor.fontSize >= price.anchor.fontSize * 0.7 &&
+      other.priceYen !== price.priceYen &&
+      measureGap(box, other.anchor) < gap,
   );
 }

@@ -6,6 +6,11 @@ import type { Token } from './tokenizeLines';
 
 export const PAIR_RATES = TAX_RATES.filter((rate) => rate > 0);
 
+/** Returns the rates at which a whole-yen base price gives exactly `includedSen`. */
+export function findExactRates(includedSen: number): TaxRate[] {
+  return PAIR_RATES.filter((rate) => includedSen % (100 + rate) === 0);
+}
+
 /**
  * How the tax-included number relates to the base price, most reliable first:
  * - `exact`: equal to the sen, also with the decimals in their own box
@@ -14,7 +19,7 @@ export const PAIR_RATES = TAX_RATES.filter((rate) => rate > 0);
  * - `misreadDecimals`: the right yen, followed by other digits
  */
 export const FITS = ['exact', 'rounded', 'lostPoint', 'misreadDecimals'] as const;
-export type Fit = (typeof FITS)[number];
+type Fit = (typeof FITS)[number];
 
 export interface RateMatch {
   rate: TaxRate;
@@ -22,39 +27,41 @@ export interface RateMatch {
   includedSen: number;
 }
 
-function hasDecimalsBox(included: TagNumber, exactSen: number, tokens: readonly Token[]): boolean {
+/** Returns the fit of a whole number of yen whose decimals are in a token of their own, if any. */
+function matchSplitDecimals(
+  included: TagNumber,
+  exactSen: number,
+  tokens: readonly Token[],
+): Fit | null {
+  const texts = tokens
+    .filter(
+      (token) => measureGap(token, included) <= included.fontSize && isRightOf(token, included),
+    )
+    .map((token) => token.text);
   const decimals = String(exactSen).slice(-2);
-  return tokens.some(
-    (token) =>
-      measureGap(token, included) <= included.fontSize &&
-      isRightOf(token, included) &&
-      (token.text.startsWith(decimals) || /^[.,]\d/.test(token.text)),
-  );
+  if (texts.some((text) => text.replace(/^[.,]/, '').startsWith(decimals))) return 'exact';
+  return texts.some((text) => /^[.,]\d/.test(text)) ? 'misreadDecimals' : null;
 }
 
-function matchRate(
-  baseYen: number,
-  included: TagNumber,
-  rate: TaxRate,
-  tokens: readonly Token[],
-): RateMatch | null {
-  const exactSen = baseYen * (100 + rate);
+function findFit(included: TagNumber, exactSen: number, tokens: readonly Token[]): Fit | null {
+  const { valueSen, digits, hasDecimals } = included;
   const exactYen = Math.floor(exactSen / 100);
-  const { valueSen, digits } = included;
+  if (hasDecimals && valueSen === exactSen) return 'exact';
   if (valueSen % 100 === 0 && Math.abs(valueSen - exactSen) < 100) {
-    return valueSen < exactSen && hasDecimalsBox(included, exactSen, tokens)
-      ? { rate, fit: 'exact', includedSen: exactSen }
-      : { rate, fit: 'rounded', includedSen: valueSen };
+    const isFloored = valueSen <= exactSen;
+    return (isFloored ? matchSplitDecimals(included, exactSen, tokens) : null) ?? 'rounded';
   }
-  if (valueSen === exactSen) return { rate, fit: 'exact', includedSen: exactSen };
+  if (hasDecimals && !Number.isNaN(valueSen)) {
+    if (Math.floor(valueSen / 100) !== exactYen) return null;
+    // Decimals that are exact for another base price show that the base price was misread.
+    return findExactRates(valueSen).length === 0 ? 'misreadDecimals' : null;
+  }
   const yenDigits = String(exactYen);
   const extraDigitCount = digits.length - yenDigits.length;
   if (extraDigitCount < 1 || extraDigitCount > 3 || !digits.startsWith(yenDigits)) return null;
-  // 1,080 is a well-formed price, and 1,080.50 has its point elsewhere.
+  // A thousands separator in its place shows that no point was lost.
   if (/,\d{3}円?$/.test(included.token.text)) return null;
-  if (valueSen % 100 > 0 && Math.floor(valueSen / 100) !== exactYen) return null;
-  const fit = digits === String(exactSen) ? 'lostPoint' : 'misreadDecimals';
-  return { rate, fit, includedSen: exactSen };
+  return digits === String(exactSen) ? 'lostPoint' : 'misreadDecimals';
 }
 
 /** Returns the tax rates that relate `included` to `baseYen`, keeping only the most reliable fit. */
@@ -65,8 +72,10 @@ export function matchTaxRates(
 ): RateMatch[] {
   const matches: RateMatch[] = [];
   for (const rate of PAIR_RATES) {
-    const match = matchRate(baseYen, included, rate, tokens);
-    if (match) matches.push(match);
+    const exactSen = baseYen * (100 + rate);
+    const fit = findFit(included, exactSen, tokens);
+    if (fit)
+      matches.push({ rate, fit, includedSen: fit === 'rounded' ? included.valueSen : exactSen });
   }
   if (matches.length < 2) return matches;
   const bestFit = FITS.find((fit) => matches.some((match) => match.fit === fit));

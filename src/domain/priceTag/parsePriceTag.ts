@@ -3,7 +3,7 @@ import { createCandidates } from './createCandidates';
 import { findDiscount } from './findDiscount';
 import { findPricePairs } from './findPricePairs';
 import { findTaxRate } from './findTaxRate';
-import { isValidBox, selectTallest } from './geometry';
+import { isValidBox } from './geometry';
 import { isOnSameTag } from './isOnSameTag';
 import { joinFragments } from './joinFragments';
 import { normalizeText } from './normalizeText';
@@ -26,10 +26,8 @@ export function parsePriceTag(
   targetFrame: Rect,
 ): PriceTagReading | null {
   const joinedLines = joinFragments(lines.filter(isValidBox).map(normalizeLine));
-  const tokenLines = tokenizeLines(joinedLines);
-  const tokens = tokenLines.flat();
-  const { numbers: lineNumbers, looseMarkers } = readNumbers(tokenLines);
-  const numbers = attachMarkers(selectTallest(lineNumbers), looseMarkers);
+  const tokens = tokenizeLines(joinedLines);
+  const numbers = attachMarkers(readNumbers(tokens));
   const candidates = createCandidates(numbers, findPricePairs(numbers, tokens));
   const price = rankCandidates(candidates, joinedLines, targetFrame);
   if (!price) return readBareSize(tokens, targetFrame);

@@ -1,6 +1,12 @@
 import type { Candidate, Evidence } from './createCandidates';
-import { SAME_SIZE_RATIO } from './findPricePairs';
-import { findMinimum, isInFrame, measureCenterOffset, measureGap } from './geometry';
+import {
+  findMinimum,
+  isInFrame,
+  isInside,
+  measureCenterOffset,
+  measureGap,
+  SAME_SIZE_RATIO,
+} from './geometry';
 import { getFontSize } from './tokenizeLines';
 import type { Rect, TextLine } from './types';
 
@@ -45,24 +51,40 @@ function isOfferBesideSinglePrice(offer: Candidate, candidates: readonly Candida
   return (
     offer.unitCount > 1 &&
     candidates.some(
-      (other) => other.unitCount === 1 && other.priceYen < offer.priceYen && !isUnsigned(other),
+      ({ unitCount, priceYen }) =>
+        unitCount === 1 &&
+        priceYen < offer.priceYen &&
+        priceYen * offer.unitCount * 2 > offer.priceYen,
     )
   );
 }
 
-/** A price at the frame's edge loses to a separate price of its size in the middle. */
+/** Returns a test of whether a candidate's type is large enough for the evidence that it has. */
+function createProminenceTest(lines: readonly TextLine[]): (candidate: Candidate) => boolean {
+  const sizes = lines.map(getFontSize).sort((first, second) => second - first);
+  const maxSize = sizes[0] ?? 0;
+  const medianSize = sizes[Math.floor(sizes.length / 2)] ?? 0;
+  // A headline may be larger than a price that still stands out from the rest of the text.
+  const headlineSize = Math.min(maxSize, Math.max(medianSize * 2, maxSize / 2));
+  return (candidate) =>
+    candidate.anchor.fontSize >=
+    (isUnsigned(candidate) ? headlineSize : maxSize) * EVIDENCE_RULES[candidate.evidence].minScale;
+}
+
+/** A price at the frame's edge loses to a separate price in the middle, unless that is tiny. */
 function isOnAdjacentTag(
   { anchor }: Candidate,
   candidates: readonly Candidate[],
   frame: Rect,
 ): boolean {
+  const minSize = anchor.fontSize / (isInside(anchor, frame) ? 2 : 4);
   return (
     measureCenterOffset(anchor, frame) > PERIPHERAL_OFFSET &&
     candidates.some(
       (other) =>
         measureCenterOffset(other.anchor, frame) < CENTRAL_OFFSET &&
         !isUnsigned(other) &&
-        other.anchor.fontSize * 1.5 >= anchor.fontSize &&
+        other.anchor.fontSize >= minSize &&
         measureGap(other.anchor, anchor) > anchor.fontSize,
     )
   );
@@ -87,18 +109,11 @@ export function rankCandidates(
   lines: readonly TextLine[],
   frame: Rect,
 ): Candidate | null {
-  const maxFontSize = lines.reduce(
-    (size, line) => (isInFrame(line, frame) ? Math.max(size, getFontSize(line)) : size),
-    0,
-  );
-  const visible = candidates.filter(
-    ({ anchor, evidence }) =>
-      isInFrame(anchor, frame) &&
-      anchor.fontSize >= maxFontSize * EVIDENCE_RULES[evidence].minScale,
-  );
-  const eligible = visible.filter(
-    (candidate) =>
-      !isOfferBesideSinglePrice(candidate, visible) && !isOnAdjacentTag(candidate, visible, frame),
+  const isProminent = createProminenceTest(lines.filter((line) => isInFrame(line, frame)));
+  const inFrame = candidates.filter(({ anchor }) => isInFrame(anchor, frame));
+  const aimedAt = inFrame.filter((candidate) => !isOnAdjacentTag(candidate, inFrame, frame));
+  const eligible = aimedAt.filter(
+    (candidate) => isProminent(candidate) && !isOfferBesideSinglePrice(candidate, aimedAt),
   );
   const topTier = Math.max(...eligible.map(getTier));
   const strongest = eligible.filter((candidate) => getTier(candidate) === topTier);

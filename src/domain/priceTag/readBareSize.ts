@@ -5,16 +5,16 @@ import { readInteger, type Token } from './tokenizeLines';
 import type { PriceTagReading, Rect } from './types';
 
 const BARE_SIZE_CONFIDENCE = 0.2;
+const BARE_SIZE = /^[\d,]+(?:g|m[lL]|個|%)$/;
 
 /** The last resort: a size or count (500g, 3個, 20%) that is the only number in `frame`. */
 export function readBareSize(tokens: readonly Token[], frame: Rect): PriceTagReading | null {
   const [token, otherToken] = tokens.filter(
     (item) => /\d/.test(item.text) && isInFrame(item, frame),
   );
-  if (!token || otherToken || token.text !== token.line.text) return null;
+  if (!token || otherToken || !BARE_SIZE.test(token.line.text)) return null;
   const priceYen = readInteger(token);
-  const isSize = token.kind === 'size' || token.kind === 'possibleRate';
-  if (!isSize || !(priceYen >= 1 && priceYen <= MAX_PRICE_YEN)) return null;
+  if (!(priceYen >= 1 && priceYen <= MAX_PRICE_YEN)) return null;
   return {
     priceYen,
     basis: null,

@@ -11,6 +11,8 @@ export interface LineContents {
   numbers: TagNumber[];
   /** The markers and labels that have no number in their own line. */
   looseMarkers: Token[];
+  /** Sizes, dates and codes. */
+  otherValues: Token[];
 }
 
 function isLabel(token: Token): boolean {
@@ -21,10 +23,24 @@ function isMarkerOrLabel(token: Token): boolean {
   return isPriceMarker(token) || isLabel(token) || token.kind === 'pointsLabel';
 }
 
-/** Whether markers follow their numbers, as in 298円(税抜) 321円(税込). */
-function hasTrailingMarkers(tokens: readonly Token[]): boolean {
-  const sequence = tokens.filter((token) => token.kind === 'number' || isBasisMarker(token));
-  return sequence[0]?.kind === 'number' && sequence[sequence.length - 1]?.kind !== 'number';
+/** Whether `marker` belongs to the number before it, as in 298円+税 and 298円税抜 321円税込. */
+function isTrailing(marker: Token, previous: TagNumber, tokens: readonly Token[]): boolean {
+  if (/^[+/]/.test(marker.text)) return true;
+  if (!isBasisMarker(marker) || previous.markers.some(isBasisMarker)) return false;
+  const lastToken = tokens.filter((token) => token.kind === 'number' || isBasisMarker(token)).pop();
+  return marker.textAfter.startsWith(')') || lastToken?.kind !== 'number';
+}
+
+/** Whether `marker` describes `token`, which is no price: 内容量 500g, 賞味期限 27.3.15. */
+function isValueOf(marker: Token, token: Token): boolean {
+  // In 通常価格 1個 398円, the count only qualifies the number that follows.
+  const isSingleCount = /^1\D+$/.test(token.text);
+  return token.kind === 'ignored' || (marker.kind === 'nonPriceLabel' && !isSingleCount);
+}
+
+/** Whether a token at the end of a line describes the number before it. */
+function canEndLine(marker: Token): boolean {
+  return isPriceMarker(marker) || (isNonPriceLabel(marker) && marker.textBefore.endsWith('('));
 }
 
 /** Returns the labels that `number` shares with `previous`, as in 通常価格398円(税込429円). */
@@ -35,7 +51,6 @@ function getSharedLabels(number: TagNumber, previous: TagNumber | undefined): To
 }
 
 function readLine(tokens: readonly Token[], contents: LineContents): void {
-  const areMarkersTrailing = hasTrailingMarkers(tokens);
   let previous: TagNumber | undefined;
   let pendingMarkers: Token[] = [];
   for (const token of tokens) {
@@ -46,10 +61,10 @@ function readLine(tokens: readonly Token[], contents: LineContents): void {
       previous = number;
       pendingMarkers = [];
     } else if (isMarkerOrLabel(token)) {
-      const isTrailing = /^[+/]/.test(token.text) || (areMarkersTrailing && isBasisMarker(token));
-      (previous && isTrailing ? previous.markers : pendingMarkers).push(token);
+      if (previous && isTrailing(token, previous, tokens)) previous.markers.push(token);
+      else pendingMarkers.push(token);
     } else if (token.kind === 'size' || token.kind === 'ignored') {
-      // This token is the value of the label: 内容量 500g, 賞味期限 27.3.15.
+      contents.otherValues.push(token);
       pendingMarkers = pendingMarkers.filter((marker) => !isValueOf(marker, token));
     }
   }
@@ -57,21 +72,14 @@ function readLine(tokens: readonly Token[], contents: LineContents): void {
   else previous.markers.push(...pendingMarkers.filter(canEndLine));
 }
 
-/** 1個 only qualifies the price that follows: 通常価格 1個 398円. */
-function isValueOf(marker: Token, token: Token): boolean {
-  return (
-    marker.kind === 'pointsLabel' || (marker.kind === 'nonPriceLabel' && !/^1\D/.test(token.text))
-  );
-}
-
-/** Whether a token at the end of a line describes the number before it. */
-function canEndLine(marker: Token): boolean {
-  return isPriceMarker(marker) || (isNonPriceLabel(marker) && marker.textBefore.endsWith('('));
-}
-
 /** Extracts the numbers, each with the markers and labels that its own line gives it. */
-export function readNumbers(tokenLines: readonly Token[][]): LineContents {
-  const contents: LineContents = { numbers: [], looseMarkers: [] };
-  for (const tokens of tokenLines) readLine(tokens, contents);
+export function readNumbers(tokens: readonly Token[]): LineContents {
+  const contents: LineContents = { numbers: [], looseMarkers: [], otherValues: [] };
+  let startIndex = 0;
+  tokens.forEach((token, index) => {
+    if (tokens[index + 1]?.line === token.line) return;
+    readLine(tokens.slice(startIndex, index + 1), contents);
+    startIndex = index + 1;
+  });
   return contents;
 }

@@ -10,6 +10,7 @@ export interface TagNumber extends Rect {
   digits: string;
   /** In sen (1/100 yen). NaN if the separators are malformed or the number has a leading zero. */
   valueSen: number;
+  hasDecimals: boolean;
   hasYenSign: boolean;
   /** The markers and labels of the number: those in its own line, then the others, nearest first. */
   markers: Token[];
@@ -35,6 +36,10 @@ export function hasMarker(number: TagNumber, kind: TokenKind): boolean {
   return number.markers.some((marker) => marker.kind === kind);
 }
 
+export function getBasisKind(number: TagNumber): TokenKind | undefined {
+  return number.markers.find(isBasisMarker)?.kind;
+}
+
 /** Either separator groups thousands before three digits, and starts decimals before fewer. */
 function parseSen(text: string): number {
   const match = /^([1-9]\d{0,2}(?:[.,]\d{3})+|[1-9]\d*)(?:[.,](\d{1,2}))?$/.exec(text);
@@ -54,6 +59,7 @@ export function createTagNumber(token: Token): TagNumber {
     fontSize: getFontSize(token.line),
     digits: text.replace(/[.,]/g, ''),
     valueSen: parseSen(text),
+    hasDecimals: /[.,]\d{1,2}$/.test(text),
     hasYenSign: text !== token.text,
     markers: [],
   };
@@ -71,5 +77,11 @@ export function getSetting({ token, digits }: TagNumber): 'alone' | 'unreadableG
   const glyphCount = Math.max(countGlyphs(token.textBefore), countGlyphs(token.textAfter));
   const isCode = /^\d{6,}$/.test(token.text) || /[A-Za-z]$/.test(token.textBefore);
   if (isCode || glyphCount > 1 || digits.length === 1) return 'embedded';
-  return glyphCount === 0 ? 'alone' : 'unreadableGlyph';
+  if (glyphCount === 0) return 'alone';
+  return /\d{2}/.test(token.line.text.replace(token.text, '')) ? 'embedded' : 'unreadableGlyph';
+}
+
+/** Whether `number` is part of a name or code, with no sign or marker that shows otherwise. */
+export function isEmbedded(number: TagNumber): boolean {
+  return !number.hasYenSign && number.markers.length === 0 && getSetting(number) === 'embedded';
 }

@@ -55,9 +55,11 @@ function tokenizeLine(line: TextLine): Token[] {
   return tokens;
 }
 
-/** Returns the tokens of each line, in reading order. */
-export function tokenizeLines(lines: readonly TextLine[]): Token[][] {
-  return lines.map(tokenizeLine);
+/** Returns the tokens of all lines. Those of one line are consecutive and in reading order. */
+export function tokenizeLines(lines: readonly TextLine[]): Token[] {
+  const tokens: Token[] = [];
+  for (const line of lines) tokens.push(...tokenizeLine(line));
+  return tokens;
 }
 
 /** Returns the first whole number in the text of `token`: 1000 for 1,000円引, NaN for 2.5%引. */

@@ -23,9 +23,11 @@ const VOCABULARY = {
     /\d{1,4}年/,
     /(?:[12]?\d|3[01])[日時歳倍]/,
     /\d{1,2}:\d{2}/,
-    /NUMBER(?:[kK][cC]a|カロリー|キロ|℃|°)/,
-    /NUMBER(?:[ポボ]イント|[pP][tT]|P(?![A-Za-z])|マイル)/,
-    /NUMBER円(?:以上|以下|未満|ごと|毎|につき|分|相当|お得|おトク|安|増|券|還元|クーポン)/,
+    /NUMBER(?:[kK][cC]a|カロリー|キロ|℃)/,
+    /NUMBER(?:[ポボ]イント|[pP][tT]|マイル)/,
+    /(?:\d{1,2}|\d+0)P(?![A-Za-z])/,
+    /NUMBER円(?:以上|以下|未満|ごと|毎|につき|分|相当|お得|おトク|安(?![心全納])|増|券|還元|クーポン)/,
+    /NUMBER円(?:の品|のところ|ショップ|玉)/,
     /(?:糖質|糖類|塩分|脂質|脂肪分?|カロリー|プリン体)約?NUMBER%OFF/,
     /(?:イートイン|店内)\D{0,12}RATE/,
     /^[.,]\d{1,2}(?!\d)/, // decimals in their own box
@@ -46,14 +48,15 @@ const VOCABULARY = {
     /(?:税率|消費税|軽減?):?\(?RATE/,
     /(?<=税[込抜別]?(?:価格)?\(?)RATE/,
     /RATE(?=対象|\)?税)/,
+    /(?<=(?:^|[円)])\()RATE(?=\))/,
   ],
-  /** A percentage that may be a tax rate, or a content such as 果汁10%. */
-  possibleRate: [/(?<=^\(?)RATE(?=\)?$)/, /(?<=\()RATE(?=\))/],
+  /** A percentage that may be a tax rate, or a content such as the alcohol in a drink. */
+  possibleRate: [/(?<=^|\()RATE(?=\)|$)/],
   /** Precedes the price of several units. The first number in it is the unit count. */
   multiBuyLabel: [
     /(?:[2-9]|[1-9]\d)COUNTER(?:まとめて|セット|買うと|なら|で)/,
     /(?:よりどり|どれでも|まとめて)\d{1,2}COUNTERで?/,
-    /^[2-9]COUNTER(?=(?:本体|税込|税抜)?(?:価格)?(?:¥\d|NUMBER円))/,
+    /^[2-9]COUNTER(?=$|[^\d入×x]?\d{2}|[^\d入×x]?\d,|¥|本体|税)/,
   ],
   /** Marks a price by weight or volume, which can be the largest number on a tag. */
   weightPriceLabel: [
@@ -67,15 +70,21 @@ const VOCABULARY = {
     /[当あ]たり|当り|単価/,
     /通常|平常|定価|希望小売|メーカー希望|旧価格|元値|値[下引][げき]?前/,
     /イートイン|店内飲食/,
-    /消費税額|税額|[内うち]消費税|送料/,
+    /(?<=^\()内税(?=¥?\d)/,
+    /消費税[額等]|税額|内消費税|うち(?:消費)?税|送料/,
     /内容量|正味量|熱量|エネルギー/,
     /期限|加工日|製造日/,
     /品番|コード|JAN|TEL|No\./,
   ],
   pointsLabel: [/[ポボ]イント|POINT/],
-  size: [/NUMBER(?:MEASURE|COUNTER|[%割錠包粒巻入回名人]|[cm]m|ロール)/, /[×x]\d{1,2}(?!\d)/],
+  size: [
+    /NUMBER(?:MEASURE|[%錠包粒枚組]|[cm]m)/,
+    /\d{1,2}(?:COUNTER|[割巻入回名人]|ロール)/,
+    /\d{3}(?:個|本(?!体)|入)/,
+    /[×x]\d{1,2}(?!\d)/,
+  ],
   number: [/¥?NUMBER円?/],
-  included: [/[税稅]込み?/, /内税|総額/, /(?<=^\(?[^煮仕申振]?)込(?=価格|\)|¥|\d|$)/],
+  included: [/[税稅]込み?/, /内税|総額/, /(?<=^\(?[^煮仕申振]?|[%円])込(?=価格|\)|¥|\d|$)/],
   excluded: [/[税稅][抜別]き?/, /\+(?:消費)?[税稅]/, /外税/, /(?<=^\(?)[抜別](?=価格|\)|$)/],
   /** 本体 also names the non-refill version of a product: 洗剤 本体 900g. */
   base: [/本体価格/, /(?<![ァ-ー])本体(?!NUMBERMEASURE)/, /(?<=^\(?)体(?=価格|\)|$)/],
