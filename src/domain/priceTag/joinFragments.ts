@@ -54,8 +54,15 @@ function applyRule(lines: readonly TextLine[], rule: JoinRule): readonly TextLin
     if (!head || head === fragment || usedLines.has(fragment)) continue;
     usedLines.add(head).add(fragment);
     const width = Math.max(getRight(head), getRight(fragment)) - head.x;
-    joinedLines.push({ ...head, text: head.text + fragment.text, width });
+    joinedLines.push({
+      text: head.text + fragment.text,
+      x: head.x,
+      y: head.y,
+      width,
+      height: head.height,
+    });
   }
+  if (joinedLines.length === 0) return lines;
   return lines.filter((line) => !usedLines.has(line)).concat(joinedLines);
 }
 

@@ -29,8 +29,13 @@ function measureText(text: string, endIndex: number): number {
   return width;
 }
 
-function tokenizeLine(line: TextLine): Token[] {
-  const tokens: Token[] = [];
+function getTokenKind(match: RegExpExecArray): TokenKind {
+  let groupIndex = 1;
+  while (groupIndex < match.length && match[groupIndex] === undefined) groupIndex += 1;
+  return TOKEN_KINDS[groupIndex - 1] ?? 'ignored';
+}
+
+function appendTokens(line: TextLine, tokens: Token[]): void {
   const characterWidth = line.width / measureText(line.text, line.text.length);
   let endIndex = 0;
   TOKEN_PATTERN.lastIndex = 0;
@@ -38,10 +43,10 @@ function tokenizeLine(line: TextLine): Token[] {
     const text = match[0];
     const textBefore = line.text.slice(endIndex, match.index);
     const previousToken = tokens[tokens.length - 1];
-    if (previousToken) previousToken.textAfter = textBefore;
+    if (previousToken?.line === line) previousToken.textAfter = textBefore;
     endIndex = match.index + text.length;
     tokens.push({
-      kind: TOKEN_KINDS[match.indexOf(text, 1) - 1] ?? 'ignored',
+      kind: getTokenKind(match),
       text,
       line,
       textBefore,
@@ -52,13 +57,12 @@ function tokenizeLine(line: TextLine): Token[] {
       height: line.height,
     });
   }
-  return tokens;
 }
 
 /** Returns the tokens of all lines. Those of one line are consecutive and in reading order. */
 export function tokenizeLines(lines: readonly TextLine[]): Token[] {
   const tokens: Token[] = [];
-  for (const line of lines) tokens.push(...tokenizeLine(line));
+  for (const line of lines) appendTokens(line, tokens);
   return tokens;
 }
 

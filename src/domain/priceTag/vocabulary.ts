@@ -9,7 +9,8 @@ const PLACEHOLDERS: Record<string, string> = {
 /**
  * The wordings of each kind of token, matched against the output of `normalizeText`. Where two
  * wordings start at the same character, the earlier one wins. A wording may use the names in
- * `PLACEHOLDERS`, and must not have a capturing group.
+ * `PLACEHOLDERS`, and must not have a capturing group. A lookbehind at the start of a wording
+ * would run at every character of every line, so it goes after the first literal.
  */
 const VOCABULARY = {
   /** Text whose digits are never a price. */
@@ -31,7 +32,7 @@ const VOCABULARY = {
     /(?:糖質|糖類|塩分|脂質|脂肪分?|カロリー|プリン体)約?NUMBER%OFF/,
     /(?:イートイン|店内)\D{0,12}RATE/,
     /^[.,]\d{1,2}(?!\d)/, // decimals in their own box
-    /(?<![A-Za-z単])\d \d{2,3}(?=円|\)|$)/, // a space that may or may not split one number
+    /\d(?<![A-Za-z単]\d) \d{2,3}(?=円|\)|$)/, // a space that may or may not split one number
     /\d{1,3} \d(?=円)/,
   ],
   /** Says that the printed price already includes the discount. */
@@ -46,12 +47,12 @@ const VOCABULARY = {
   amountOff: [/¥?NUMBER円?OFF/, /^[-▲△]¥?NUMBER円/, /値引き?額?:?-?¥?NUMBER円?/],
   printedRate: [
     /(?:税率|消費税|軽減?):?\(?RATE/,
-    /(?<=税[込抜別]?(?:価格)?\(?)RATE/,
+    /RATE(?<=税[込抜別]?(?:価格)?\(?RATE)/,
     /RATE(?=対象|\)?税)/,
-    /(?<=(?:^|[円)])\()RATE(?=\))/,
+    /RATE(?<=(?:^|[円)])\(RATE)(?=\))/,
   ],
   /** A percentage that may be a tax rate, or a content such as the alcohol in a drink. */
-  possibleRate: [/(?<=^|\()RATE(?=\)|$)/],
+  possibleRate: [/RATE(?<=(?:^|\()RATE)(?=\)|$)/],
   /** Precedes the price of several units. The first number in it is the unit count. */
   multiBuyLabel: [
     /(?:[2-9]|[1-9]\d)COUNTER(?:まとめて|セット|買うと|なら|で)/,
@@ -70,7 +71,7 @@ const VOCABULARY = {
     /[当あ]たり|当り|単価/,
     /通常|平常|定価|希望小売|メーカー希望|旧価格|元値|値[下引][げき]?前/,
     /イートイン|店内飲食/,
-    /(?<=^\()内税(?=¥?\d)/,
+    /^\(内税(?=¥?\d)/,
     /消費税[額等]|税額|内消費税|うち(?:消費)?税|送料/,
     /内容量|正味量|熱量|エネルギー/,
     /期限|加工日|製造日/,
@@ -84,10 +85,10 @@ const VOCABULARY = {
     /[×x]\d{1,2}(?!\d)/,
   ],
   number: [/¥?NUMBER円?/],
-  included: [/[税稅]込み?/, /内税|総額/, /(?<=^\(?[^煮仕申振]?|[%円])込(?=価格|\)|¥|\d|$)/],
-  excluded: [/[税稅][抜別]き?/, /\+(?:消費)?[税稅]/, /外税/, /(?<=^\(?)[抜別](?=価格|\)|$)/],
+  included: [/[税稅]込み?/, /内税|総額/, /込(?<=^\(?[^煮仕申振]?込|[%円]込)(?=価格|\)|¥|\d|$)/],
+  excluded: [/[税稅][抜別]き?/, /\+(?:消費)?[税稅]/, /外税/, /^\(?[抜別](?=価格|\)|$)/],
   /** 本体 also names the non-refill version of a product: 洗剤 本体 900g. */
-  base: [/本体価格/, /(?<![ァ-ー])本体(?!NUMBERMEASURE)/, /(?<=^\(?)体(?=価格|\)|$)/],
+  base: [/本体価格/, /本体(?<![ァ-ー]本体)(?!NUMBERMEASURE)/, /^\(?体(?=価格|\)|$)/],
   /** Marks a price without giving its basis, such as 税 followed by an unreadable glyph. */
   priceLabel: [/価格|値段|売価|特価/, /[税稅][^\d¥()]?/],
 } satisfies Record<string, RegExp[]>;
