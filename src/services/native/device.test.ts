@@ -1,7 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { hide } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { Appearance, Linking } from 'react-native';
+import { AccessibilityInfo, Appearance, Linking } from 'react-native';
 
 import { device } from './device';
 
@@ -36,6 +36,13 @@ test('openSettings opens the system settings', () => {
 test('hideSplashScreen hides the splash screen', () => {
   device.hideSplashScreen();
   expect(hide).toHaveBeenCalled();
+});
+
+test('announceMessage queues the message', () => {
+  device.announceMessage('¥298');
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith('¥298', {
+    queue: true,
+  });
 });
 
 test('releasing one keep-awake request leaves another active', () => {

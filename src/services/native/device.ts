@@ -3,7 +3,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { hide } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { Appearance, Linking } from 'react-native';
+import { AccessibilityInfo, Appearance, Linking } from 'react-native';
 
 import type { DeviceService } from '../types';
 
@@ -14,6 +14,8 @@ export const device: DeviceService = {
   getLanguageCode: () => getLocales()[0].languageCode,
   openSettings: () => void Linking.openSettings(),
   hideSplashScreen: () => hide(),
+  announceMessage: (message) =>
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
 
   keepScreenAwake() {
     // One tag per request, so that releasing one request does not release another.
