@@ -1,6 +1,7 @@
 /** Renders the icons and splash images in assets/. Run with `npx tsx scripts/generateIcons.ts`. */
-import { chromium } from '@playwright/test';
 import path from 'node:path';
+
+import { chromium } from '@playwright/test';
 
 import { findChromium } from './findChromium';
 
