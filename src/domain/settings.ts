@@ -1,5 +1,6 @@
 import type { FoodTaxRate, PriceBasis } from './cart/types';
 
+export const DEFAULT_RATES = [8, 10] as const;
 export const LOCALES = ['ja', 'en'] as const;
 export const THEME_PREFERENCES = ['auto', 'light', 'dark'] as const;
 
@@ -8,7 +9,7 @@ export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
 export interface Settings {
   /** 8 stands for the food rate, whose value is `foodTaxRate`. */
-  defaultRate: 8 | 10;
+  defaultRate: (typeof DEFAULT_RATES)[number];
   defaultBasis: PriceBasis;
   foodTaxRate: FoodTaxRate;
   /** The date (YYYY-MM-DD) of the latest food rate change that the shopper has answered. */
@@ -34,4 +35,16 @@ export function createDefaultSettings(deviceLanguageCode: string | null): Settin
     lastBudgetYen: null,
     monthlyBudgetYen: null,
   };
+}
+
+/** Returns `storedSettings`, which loaded late, with the changes made to `defaults` since. */
+export function mergeSettings(
+  storedSettings: Settings,
+  currentSettings: Settings,
+  defaults: Settings,
+): Settings {
+  const changedEntries = Object.entries(currentSettings).filter(
+    ([name, value]) => value !== defaults[name as keyof Settings],
+  );
+  return { ...storedSettings, ...Object.fromEntries(changedEntries) };
 }

@@ -30,10 +30,14 @@ export interface PricedItem {
   isCartDiscountExempt: boolean;
 }
 
-export interface CartItem extends PricedItem {
+/** The fields of an item that the shopper can edit. */
+export interface ItemFields extends PricedItem {
+  label: string | null;
+}
+
+export interface CartItem extends ItemFields {
   id: string;
   source: ItemSource;
-  label: string | null;
   createdAt: string;
 }
 
@@ -68,6 +72,13 @@ export interface PricedCart extends DiscountRules {
   coupons: readonly Coupon[];
 }
 
+/** Identifies the history record that a checkout is about to write. */
+export interface PendingCheckout {
+  purchaseId: string;
+  /** YYYY-MM. */
+  month: string;
+}
+
 export interface Cart extends PricedCart {
   /** Newest first. */
   items: CartItem[];
@@ -78,5 +89,6 @@ export interface Cart extends PricedCart {
   displayMode: PriceBasis;
   /** The shopper's choice between the two prices of a whole-yen price pair. */
   pairBasis: PriceBasis | null;
+  pendingCheckout: PendingCheckout | null;
   updatedAt: string;
 }

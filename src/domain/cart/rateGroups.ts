@@ -1,0 +1,60 @@
+import { sumBy } from '../sumBy';
+
+import { calculateLineAmount } from './calculateLine';
+import { calculateAddedTax, calculateContainedTax } from './tax';
+import type { DiscountRules, PricedCart, PricedItem, TaxRate } from './types';
+
+/** The sums that a register keeps for one tax rate, before coupons. */
+export interface RateGroup {
+  taxRate: TaxRate;
+  excludedYen: number;
+  includedYen: number;
+  couponYen: number;
+}
+
+export interface RateSubtotal {
+  taxRate: TaxRate;
+  /** Includes `taxYen`. */
+  totalYen: number;
+  taxYen: number;
+}
+
+export function addItemToGroup(
+  group: RateGroup,
+  item: PricedItem,
+  rules: DiscountRules,
+): RateGroup {
+  const amountYen = calculateLineAmount(item, rules);
+  return item.basis === 'excluded'
+    ? { ...group, excludedYen: group.excludedYen + amountYen }
+    : { ...group, includedYen: group.includedYen + amountYen };
+}
+
+export function createRateGroup(cart: PricedCart, taxRate: TaxRate): RateGroup {
+  const couponYen = sumBy(cart.coupons, (coupon) =>
+    coupon.taxRate === taxRate ? coupon.amountYen : 0,
+  );
+  const emptyGroup: RateGroup = { taxRate, excludedYen: 0, includedYen: 0, couponYen };
+  return cart.items
+    .filter((item) => item.taxRate === taxRate)
+    .reduce((group, item) => addItemToGroup(group, item, cart), emptyGroup);
+}
+
+/** Coupons come off the tax-excluded sum first, then the tax-included sum, never below zero. */
+export function splitCoupons({ excludedYen, includedYen, couponYen }: RateGroup) {
+  const offExcludedYen = Math.min(couponYen, excludedYen);
+  return { offExcludedYen, offIncludedYen: Math.min(couponYen - offExcludedYen, includedYen) };
+}
+
+export function calculateSubtotal(group: RateGroup): RateSubtotal {
+  const { taxRate } = group;
+  const { offExcludedYen, offIncludedYen } = splitCoupons(group);
+  const excludedYen = group.excludedYen - offExcludedYen;
+  const includedYen = group.includedYen - offIncludedYen;
+  const addedTaxYen = calculateAddedTax(excludedYen, taxRate);
+  return {
+    taxRate,
+    totalYen: includedYen + excludedYen + addedTaxYen,
+    taxYen: addedTaxYen + calculateContainedTax(includedYen, taxRate),
+  };
+}
