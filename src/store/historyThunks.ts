@@ -1,0 +1,125 @@
+import { nanoid } from '@reduxjs/toolkit';
+
+import { cartActions } from './cartSlice';
+import { changeCart } from './cartThunks';
+import type { AppThunk } from './createStore';
+import {
+  historyReset,
+  monthsListed,
+  monthsLoaded,
+  monthWritten,
+  type MonthRecord,
+} from './historySlice';
+import { MonthFullError, type HistoryRepository } from './persistence/historyRepository';
+
+import { getLocalDateTime, getMonth } from '@/domain/history/months';
+import { createPurchase, upsertPurchase, type Purchase } from '@/domain/history/purchase';
+
+export type HistoryWriteResult = 'saved' | 'failed' | 'monthFull';
+
+async function readMonthRecord(history: HistoryRepository, month: string): Promise<MonthRecord> {
+  try {
+    const stored = await history.readMonth(month);
+    if (stored.status === 'valid') return { purchases: stored.value.purchases, problem: null };
+    return { purchases: [], problem: stored.status === 'unreadable' ? 'unreadable' : null };
+  } catch {
+    return { purchases: [], problem: 'readFailed' };
+  }
+}
+
+/** Loads those of `months` that are not in the state yet, or whose last read failed. */
+export function loadMonths(months: readonly string[]): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { history }) => {
+    const { records } = getState().history;
+    const missingMonths = months.filter(
+      (month) => !records[month] || records[month].problem === 'readFailed',
+    );
+    if (missingMonths.length === 0) return;
+    const entries = await Promise.all(
+      missingMonths.map(async (month) => [month, await readMonthRecord(history, month)] as const),
+    );
+    dispatch(monthsLoaded(Object.fromEntries(entries)));
+  };
+}
+
+/** Resolves to whether the storage could list its months. */
+export function listStoredMonths(): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, { history }) => {
+    try {
+      dispatch(monthsListed(await history.listMonths()));
+      return true;
+    } catch {
+      return false;
+    }
+  };
+}
+
+/** Writes first and updates the state afterwards, so that the screens show only what is stored. */
+function updateMonthOf(
+  purchase: Purchase,
+  update: (purchases: Purchase[]) => Purchase[],
+): AppThunk<Promise<HistoryWriteResult>> {
+  return async (dispatch, _getState, { history }) => {
+    const month = getMonth(purchase.localDateTime);
+    try {
+      const purchases = await history.updateMonth(month, update);
+      dispatch(monthWritten({ month, purchases }));
+      return 'saved';
+    } catch (error) {
+      return error instanceof MonthFullError ? 'monthFull' : 'failed';
+    }
+  };
+}
+
+export function savePurchase(purchase: Purchase): AppThunk<Promise<HistoryWriteResult>> {
+  return updateMonthOf(purchase, (purchases) => upsertPurchase(purchases, purchase));
+}
+
+export function deletePurchase(purchase: Purchase): AppThunk<Promise<HistoryWriteResult>> {
+  return async (dispatch, _getState, { saveCart }) => {
+    // A stored cart that is still marked with this purchase would come back without its record.
+    await saveCart();
+    return dispatch(
+      updateMonthOf(purchase, (purchases) => purchases.filter(({ id }) => id !== purchase.id)),
+    );
+  };
+}
+
+export function deleteAllHistory(): AppThunk<Promise<HistoryWriteResult>> {
+  return async (dispatch, _getState, { history, saveCart }) => {
+    await saveCart();
+    try {
+      await history.removeAll();
+      return 'saved';
+    } catch {
+      return 'failed';
+    } finally {
+      dispatch(historyReset());
+    }
+  };
+}
+
+/**
+ * Records the cart as a purchase and empties it, in three writes: the cart marked with the purchase's
+ * ID, the purchase, and the empty cart. `readCart` settles an interruption between any two of them.
+ */
+export function checkOutCart(): AppThunk<Promise<HistoryWriteResult>> {
+  return async (dispatch, getState, { clock, saveCart }) => {
+    const localDateTime = getLocalDateTime(clock.getDate());
+    const pendingCheckout = { purchaseId: nanoid(), month: getMonth(localDateTime) };
+    if (dispatch(changeCart(cartActions.optionsChanged({ pendingCheckout }))) !== null)
+      return 'failed';
+
+    const result = (await saveCart())
+      ? await dispatch(
+          savePurchase(createPurchase(getState().cart, pendingCheckout.purchaseId, localDateTime)),
+        )
+      : 'failed';
+    dispatch(
+      result === 'saved'
+        ? cartActions.cartEmptied(getState().settings.defaultBasis)
+        : cartActions.optionsChanged({ pendingCheckout: null }),
+    );
+    return result;
+  };
+}
