@@ -103,6 +103,8 @@ export interface DeviceService {
   /** Opens this app's page in the system settings. */
   openSettings(): void;
   hideSplashScreen(): void;
+  /** Queues `message` for screen readers, after what they are reading. */
+  announceMessage(message: string): void;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake(): () => void;
   /** Sets the appearance of system surfaces: the keyboard, system bars and the root view. */

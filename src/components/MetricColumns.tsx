@@ -1,0 +1,66 @@
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+import { FittedAmount } from './FittedAmount';
+
+import { formatYen } from '@/domain/formatYen';
+import { useCardContentWidth } from '@/hooks/useWindowLayout';
+import { createStylesHook, SPACE } from '@/theme';
+
+export interface Metric {
+  title: string;
+  amountYen: number;
+  /** A qualifier under the amount, such as "approx.". */
+  note?: string;
+}
+
+/** Amounts in divided columns. Four make two rows of two; more wrap after every third. */
+export function MetricColumns({ metrics }: { metrics: readonly Metric[] }) {
+  const styles = useStyles();
+  const columnCount = metrics.length === 4 ? 2 : Math.min(metrics.length, 3);
+  const columnWidth = useCardContentWidth() / columnCount;
+  return (
+    <View style={styles.grid}>
+      {metrics.map(({ title, amountYen, note }, index) => (
+        <View
+          key={title}
+          accessible
+          role="group"
+          aria-label={[title, formatYen(amountYen), note].filter(Boolean).join(' ')}
+          style={[
+            styles.column,
+            { flexBasis: `${Math.floor(100 / columnCount)}%` },
+            index % columnCount > 0 && styles.divided,
+          ]}
+        >
+          <AppText variant="caption" color="secondaryText" align="center" isInFixedArea>
+            {title}
+          </AppText>
+          <FittedAmount
+            text={formatYen(amountYen)}
+            fontSize={17}
+            maxWidth={columnWidth - SPACE.xs}
+          />
+          {note !== undefined && (
+            <AppText variant="small" color="secondaryText" isInFixedArea>
+              {note}
+            </AppText>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACE.sm,
+    paddingTop: 10,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  column: { flexGrow: 1, alignItems: 'center' },
+  divided: { borderLeftWidth: 1, borderColor: colors.border },
+}));

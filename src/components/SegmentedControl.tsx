@@ -1,0 +1,97 @@
+import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { AppText } from './AppText';
+
+import { createStylesHook, RADIUS, SIZE, SPACE } from '@/theme';
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  options: readonly Value[];
+  value: Value;
+  getTitle(option: Value): string;
+  /** Draws attention to a choice that the shopper should check. */
+  isHighlighted?: boolean;
+  style?: StyleProp<ViewStyle>;
+  onChange(value: NoInfer<Value>): void;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  getTitle,
+  isHighlighted = false,
+  style,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, isHighlighted && styles.highlighted, style]}
+    >
+      {options.map((option) => {
+        const isSelected = option === value;
+        const title = getTitle(option);
+        return (
+          <Pressable
+            key={option}
+            role="radio"
+            aria-label={title}
+            aria-checked={isSelected}
+            android_disableSound
+            onPress={() => onChange(option)}
+            style={({ pressed }) => [styles.segment, pressed && styles.pressed]}
+          >
+            <View style={[styles.pill, isSelected && styles.selectedPill]}>
+              <AppText
+                variant="segment"
+                color={isSelected ? 'onAccent' : 'secondaryText'}
+                align="center"
+                isInFixedArea
+              >
+                {title}
+              </AppText>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  group: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    paddingHorizontal: 3,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.inset,
+  },
+  highlighted: {
+    borderColor: colors.warning,
+    outlineColor: colors.warning,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
+  // The negative margin lets the touch target cover the group's border.
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: SIZE.touchTarget,
+    minHeight: SIZE.touchTarget,
+    marginVertical: -1,
+    paddingVertical: SPACE.xs,
+  },
+  pressed: { opacity: 0.7 },
+  pill: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.segment,
+  },
+  selectedPill: { backgroundColor: colors.accent },
+}));

@@ -1,0 +1,28 @@
+import { AppText } from '../AppText';
+
+import type { BudgetStatus } from '@/domain/cart/budget';
+import { useTranslate } from '@/hooks/useTranslate';
+import { describeRemainder } from '@/i18n/describe';
+
+const AMOUNT_PATTERN = /(¥[\d,]+)/;
+
+/** "¥902 left" or "Over by ¥1", with the amount emphasized wherever the language puts it. */
+export function Remainder({ status: { totalYen, budgetYen, state } }: { status: BudgetStatus }) {
+  const t = useTranslate();
+  if (budgetYen === null) return null;
+  const isOver = state === 'over';
+  const [prefix, amount, suffix] = describeRemainder(t, totalYen, budgetYen).split(AMOUNT_PATTERN);
+  return (
+    <AppText
+      variant={isOver ? 'bodyBold' : 'caption'}
+      color={isOver ? 'danger' : 'secondaryText'}
+      style={{ lineHeight: 22 }}
+    >
+      {prefix}
+      <AppText variant="amount" color={isOver ? 'danger' : 'text'}>
+        {amount}
+      </AppText>
+      {suffix}
+    </AppText>
+  );
+}

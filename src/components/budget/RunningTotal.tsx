@@ -1,0 +1,64 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Inline, Spread } from '../Layout';
+
+import { BudgetBadge } from './BudgetBadge';
+import { BudgetBar } from './BudgetBar';
+import { Remainder } from './Remainder';
+import { BUDGET_COLORS } from './budgetColors';
+
+import { formatYen } from '@/domain/formatYen';
+import { useTranslate } from '@/hooks/useTranslate';
+import { useIsShortWindow } from '@/hooks/useWindowLayout';
+import { useAppSelector } from '@/store/hooks';
+import { selectBudgetStatus } from '@/store/selectors';
+import { SPACE } from '@/theme';
+
+/** The cart's total in its budget colour, with the state's badge. */
+export function TotalFigure() {
+  const { totalYen, state } = useAppSelector(selectBudgetStatus);
+  return (
+    <Inline style={styles.figure}>
+      <AppText
+        testID="running-total"
+        variant="largeAmount"
+        color={BUDGET_COLORS[state].total}
+        isInFixedArea
+      >
+        {formatYen(totalYen)}
+      </AppText>
+      <BudgetBadge state={state} />
+    </Inline>
+  );
+}
+
+/** The compact summary card that heads the entry screens. */
+export function RunningTotal() {
+  const t = useTranslate();
+  const status = useAppSelector(selectBudgetStatus);
+  const isShortWindow = useIsShortWindow();
+  return (
+    <Card style={[styles.card, isShortWindow && styles.shortCard]}>
+      <Spread>
+        <Inline style={styles.total}>
+          <AppText variant="caption" color="secondaryText" isInFixedArea style={styles.title}>
+            {t('total.short')}
+          </AppText>
+          <TotalFigure />
+        </Inline>
+        <Remainder status={status} />
+      </Spread>
+      <BudgetBar status={status} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACE.md, gap: SPACE.xs },
+  shortCard: { paddingVertical: 6, paddingHorizontal: SPACE.md, gap: 0 },
+  total: { flexShrink: 1 },
+  title: { flexShrink: 0 },
+  figure: { flexShrink: 1, flexWrap: 'wrap', rowGap: 0 },
+});

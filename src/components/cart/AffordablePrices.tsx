@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../AppText';
+
+import { SummaryStrip } from './SummaryStrip';
+
+import { MAX_ITEM_COUNT } from '@/domain/cart/limits';
+import { formatYen } from '@/domain/formatYen';
+import { useTranslate } from '@/hooks/useTranslate';
+import { useAppSelector } from '@/store/hooks';
+import { selectDisplayMode, selectMaxAffordablePrices } from '@/store/selectors';
+
+/** The highest tag price of one more item that still fits the budget, at each rate. */
+export function AffordablePrices() {
+  const t = useTranslate();
+  const basis = t(`tax.${useAppSelector(selectDisplayMode)}`).toLowerCase();
+  const prices = useAppSelector(selectMaxAffordablePrices).filter(({ priceYen }) => priceYen > 0);
+  const isCartFull = useAppSelector((state) => state.cart.items.length >= MAX_ITEM_COUNT);
+  if (isCartFull) return null;
+  return (
+    <SummaryStrip tone="warning">
+      <AppText variant="caption" color="warningText">
+        {t(prices.length > 0 ? 'total.stillFits' : 'total.nothingFits')}
+      </AppText>
+      <View style={styles.prices}>
+        {prices.map(({ taxRate, priceYen }) => (
+          <AppText key={taxRate} variant="captionBold" color="warningText" align="right">
+            {t('total.upTo', { rate: taxRate, basis, amount: formatYen(priceYen) })}
+          </AppText>
+        ))}
+      </View>
+    </SummaryStrip>
+  );
+}
+
+const styles = StyleSheet.create({ prices: { flexGrow: 1, flexShrink: 1 } });

@@ -1,0 +1,96 @@
+import { useCallback, useState } from 'react';
+import { FlatList, View, type ListRenderItemInfo } from 'react-native';
+
+import { ACTION_BAR_OVERHANG } from './ActionBar';
+import { CartListFooter } from './CartListFooter';
+import { CartListHeader } from './CartListHeader';
+import { CartRow } from './CartRow';
+import { EmptyCart } from './EmptyCart';
+import { NewRowHighlight } from './NewRowHighlight';
+
+import type { CartItem } from '@/domain/cart/types';
+import { useItemDeletion } from '@/hooks/useItemDeletion';
+import { useScreenNavigation } from '@/hooks/useScreenNavigation';
+import { useAppSelector } from '@/store/hooks';
+import { selectDiscountRules, selectDisplayMode, selectItems } from '@/store/selectors';
+import { createStylesHook, RADIUS, SIZE, SPACE } from '@/theme';
+
+/** The scroll offset at which the summary card's total has left the screen. */
+const TOTAL_HIDDEN_OFFSET = 100;
+
+export function CartList({
+  onTotalHiddenChange,
+}: {
+  onTotalHiddenChange(isHidden: boolean): void;
+}) {
+  const styles = useStyles();
+  const items = useAppSelector(selectItems);
+  const rules = useAppSelector(selectDiscountRules);
+  const displayMode = useAppSelector(selectDisplayMode);
+  const { openScreen } = useScreenNavigation();
+  const deleteItem = useItemDeletion();
+  const editItem = useCallback(
+    (itemId: string) => openScreen('ItemEdit', { itemId }),
+    [openScreen],
+  );
+  // Only read when a row renders, so adding to it needs no render.
+  const [seenItemIds] = useState(() => new Set(items.map(({ id }) => id)));
+  const markItemSeen = useCallback((itemId: string) => seenItemIds.add(itemId), [seenItemIds]);
+
+  function renderRow({ item, index }: ListRenderItemInfo<CartItem>) {
+    return (
+      <View
+        style={[
+          styles.row,
+          index === 0 && styles.firstRow,
+          index === items.length - 1 && styles.lastRow,
+        ]}
+      >
+        <CartRow
+          item={item}
+          rules={rules}
+          displayMode={displayMode}
+          onEdit={editItem}
+          onDelete={deleteItem}
+        />
+        {!seenItemIds.has(item.id) && <NewRowHighlight itemId={item.id} onSeen={markItemSeen} />}
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      data={items}
+      renderItem={renderRow}
+      ListHeaderComponent={CartListHeader}
+      ListEmptyComponent={EmptyCart}
+      ListFooterComponent={CartListFooter}
+      initialNumToRender={8}
+      windowSize={3}
+      removeClippedSubviews={false}
+      scrollEventThrottle={32}
+      onScroll={({ nativeEvent }) =>
+        onTotalHiddenChange(nativeEvent.contentOffset.y > TOTAL_HIDDEN_OFFSET)
+      }
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: SIZE.maxContentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: SPACE.lg,
+    paddingBottom: ACTION_BAR_OVERHANG + SPACE.md,
+  },
+  row: { overflow: 'hidden', borderWidth: 1, borderTopWidth: 0, borderColor: colors.border },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+}));

@@ -1,0 +1,34 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { useCallback } from 'react';
+
+import { useToasts } from './useToasts';
+import { useTranslate } from './useTranslate';
+
+import type { Refusal } from '@/domain/cart/refusals';
+import { describeRefusal } from '@/i18n/describe';
+import { changeCart } from '@/store/cartThunks';
+import { useAppDispatch } from '@/store/hooks';
+
+/** Returns a function that tells the shopper why a change was refused. */
+export function useRefusalToast(): (refusal: Refusal) => void {
+  const t = useTranslate();
+  const { showToast } = useToasts();
+  return useCallback(
+    (refusal) => showToast({ message: describeRefusal(t, refusal) }),
+    [t, showToast],
+  );
+}
+
+/** Returns a function that applies a cart action, or shows its refusal and returns false. */
+export function useCartChange(): (action: UnknownAction) => boolean {
+  const dispatch = useAppDispatch();
+  const showRefusal = useRefusalToast();
+  return useCallback(
+    (action) => {
+      const refusal = dispatch(changeCart(action));
+      if (refusal !== null) showRefusal(refusal);
+      return refusal === null;
+    },
+    [dispatch, showRefusal],
+  );
+}

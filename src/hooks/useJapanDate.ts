@@ -1,0 +1,24 @@
+import { useEffect, useState } from 'react';
+
+import { useIsForeground } from './useIsForeground';
+
+import { getJapanDate } from '@/domain/cart/foodTaxRate';
+import { useServices } from '@/services/ServicesContext';
+
+const REFRESH_INTERVAL_MS = 1000;
+
+/** Returns today's date in Japan as YYYY-MM-DD. It changes at midnight, also while the app is open. */
+export function useJapanDate(): string {
+  const { clock } = useServices();
+  const isForeground = useIsForeground();
+  const [japanDate, setJapanDate] = useState(() => getJapanDate(clock.getDate()));
+  useEffect(() => {
+    if (!isForeground) return;
+    const timer = setInterval(
+      () => setJapanDate(getJapanDate(clock.getDate())),
+      REFRESH_INTERVAL_MS,
+    );
+    return () => clearInterval(timer);
+  }, [clock, isForeground]);
+  return japanDate;
+}

@@ -1,0 +1,33 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+
+import { useScreenNavigation } from './useScreenNavigation';
+
+export type LeaveConfirmation = ReturnType<typeof useLeaveConfirmation>;
+
+/** Holds back the back button, swipe back and Android back while a form has unsaved changes. */
+export function useLeaveConfirmation(hasUnsavedChanges: boolean) {
+  const navigation = useNavigation();
+  const { closeScreen } = useScreenNavigation();
+  const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
+  const isFinished = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    if (isFinished.current) navigation.dispatch(data.action);
+    else setHeldAction(data.action);
+  });
+
+  return {
+    isAsking: heldAction !== null,
+    keepEditing: () => setHeldAction(null),
+    discardChanges() {
+      setHeldAction(null);
+      if (heldAction !== null) navigation.dispatch(heldAction);
+    },
+    /** Closes the screen without asking, after its changes were saved or became irrelevant. */
+    finishEditing() {
+      isFinished.current = true;
+      closeScreen();
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+
+import { useCartChange } from './useCartChange';
+
+import { getDefaultTaxRate, listTaxRates } from '@/domain/cart/foodTaxRate';
+import type { PriceBasis, TaxRate } from '@/domain/cart/types';
+import { cartActions } from '@/store/cartSlice';
+import { useAppSelector } from '@/store/hooks';
+import { selectDisplayMode, selectFoodTaxRate } from '@/store/selectors';
+
+/** What a tag or a transcript states. Null fields are left to the shopper's choice. */
+interface StatedTax {
+  /** Changes with each new tag or transcript. */
+  inputKey: string;
+  taxRate: TaxRate | null;
+  basis: PriceBasis | null;
+}
+
+export interface TaxChoice {
+  taxRate: TaxRate;
+  taxRateOptions: TaxRate[];
+  basis: PriceBasis;
+  selectTaxRate(taxRate: TaxRate): void;
+  selectBasis(basis: PriceBasis): void;
+}
+
+/**
+ * The rate and basis of the next item. What the input states is preselected, and the shopper can
+ * override it for that input. A rate chosen by hand also applies to later inputs that state none.
+ */
+export function useTaxChoice(stated: StatedTax | null): TaxChoice {
+  const defaultTaxRate = useAppSelector((state) => getDefaultTaxRate(state.settings));
+  const foodTaxRate = useAppSelector(selectFoodTaxRate);
+  const displayMode = useAppSelector(selectDisplayMode);
+  const applyChange = useCartChange();
+  const inputKey = stated?.inputKey;
+  const [chosenRate, setChosenRate] = useState<{ taxRate: TaxRate; inputKey?: string } | null>(
+    null,
+  );
+  const [basisOverrideKey, setBasisOverrideKey] = useState<string | undefined>();
+
+  const statedRate = chosenRate?.inputKey === inputKey ? null : stated?.taxRate;
+  const statedBasis = basisOverrideKey === inputKey ? null : stated?.basis;
+  const taxRate = statedRate ?? chosenRate?.taxRate ?? defaultTaxRate;
+
+  return {
+    taxRate,
+    taxRateOptions: listTaxRates(foodTaxRate, [stated?.taxRate ?? taxRate, taxRate]),
+    basis: statedBasis ?? displayMode,
+    selectTaxRate: (selectedRate) => setChosenRate({ taxRate: selectedRate, inputKey }),
+    selectBasis(basis) {
+      setBasisOverrideKey(inputKey);
+      applyChange(cartActions.optionsChanged({ displayMode: basis }));
+    },
+  };
+}

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+
+import { Screen } from '@/components/Screen';
+import { TaxControls } from '@/components/TaxControls';
+import { RunningTotal } from '@/components/budget/RunningTotal';
+import { KeyGrid } from '@/components/keypad/KeyGrid';
+import { KeypadDiscountForm } from '@/components/keypad/KeypadDiscountForm';
+import { KeypadDisplay } from '@/components/keypad/KeypadDisplay';
+import type { ItemDiscount } from '@/domain/cart/types';
+import { useKeypad } from '@/hooks/useKeypad';
+import { useTranslate } from '@/hooks/useTranslate';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function KeypadScreen({ route }: ScreenProps<'Keypad'>) {
+  const t = useTranslate();
+  const keypad = useKeypad(route.params?.spokenPrice);
+  const [isChoosingDiscount, setIsChoosingDiscount] = useState(false);
+
+  function finishDiscount(discount: ItemDiscount | null) {
+    keypad.selectDiscount(discount);
+    setIsChoosingDiscount(false);
+  }
+
+  const keys = (
+    <>
+      <TaxControls choice={keypad.taxChoice} isFullWidth />
+      <KeyGrid
+        isQuantityActive={keypad.entry.activeField === 'quantity'}
+        hasDiscount={keypad.discount !== null}
+        onKey={keypad.pressKey}
+        onDiscount={() => setIsChoosingDiscount(true)}
+        onAdd={keypad.submitEntry}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('keypad.title')} footer={!isChoosingDiscount && keys}>
+      <RunningTotal />
+      <KeypadDisplay keypad={keypad} />
+      {isChoosingDiscount && (
+        <KeypadDiscountForm
+          discount={keypad.discount}
+          priceYen={keypad.fields?.priceYen ?? null}
+          onFinish={finishDiscount}
+        />
+      )}
+    </Screen>
+  );
+}
