@@ -23,7 +23,7 @@ const NATIVE_ADAPTER_ZONE = {
 };
 
 module.exports = defineConfig([
-  { ignores: ['android/', 'ios/', 'build/', '**/.expo/', 'test-results/', 'coverage/'] },
+  { ignores: ['android/', 'ios/', '**/dist/', '**/.expo/', 'test-results/', 'coverage/'] },
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true } },
