@@ -4,7 +4,7 @@ const globals = require('globals');
 
 const privacyConfig = require('./eslint.privacy');
 
-const TEST_FILES = ['**/*.test.*', '**/testing/**'];
+const TEST_FILES = ['e2e/**', '**/*.test.*', '**/testing/**'];
 
 /** Returns zones that forbid the `src/` directory `target` to import the directories `sources`. */
 function forbidImports(target, sources) {
