@@ -14,6 +14,7 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src'],
     testMatch: ['**/*.test.ts?(x)'],
+    setupFiles: ['<rootDir>/src/testing/setupNativeModules.ts'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
