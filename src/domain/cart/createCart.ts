@@ -1,4 +1,6 @@
-import type { Cart, ItemFields, PriceBasis } from './types';
+import type { Cart, DiscountRounding, ItemFields, PriceBasis } from './types';
+
+const DEFAULT_ROUNDING: DiscountRounding = 'ceil';
 
 export function createEmptyCart(displayMode: PriceBasis, updatedAt: string): Cart {
   return {
@@ -8,7 +10,7 @@ export function createEmptyCart(displayMode: PriceBasis, updatedAt: string): Car
     displayMode,
     cartDiscount: null,
     coupons: [],
-    discountRounding: 'ceil',
+    discountRounding: DEFAULT_ROUNDING,
     pairBasis: null,
     pendingCheckout: null,
     updatedAt,
@@ -29,11 +31,15 @@ export function createNextCart(cart: Cart, displayMode: PriceBasis): Cart {
 /** Joins a stored cart that loaded late with the changes that were made to an empty cart since. */
 export function mergeCarts(storedCart: Cart, currentCart: Cart): Cart {
   const { budgetYen, giftCertificates } = currentCart.budgetYen === null ? storedCart : currentCart;
+  const { discountRounding } =
+    currentCart.discountRounding === DEFAULT_ROUNDING ? storedCart : currentCart;
   return {
     ...storedCart,
     items: [...currentCart.items, ...storedCart.items],
     coupons: [...storedCart.coupons, ...currentCart.coupons],
     cartDiscount: currentCart.cartDiscount ?? storedCart.cartDiscount,
+    pairBasis: currentCart.pairBasis ?? storedCart.pairBasis,
+    discountRounding,
     displayMode: currentCart.displayMode,
     pendingCheckout: currentCart.pendingCheckout,
     budgetYen,

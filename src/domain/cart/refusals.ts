@@ -11,7 +11,7 @@ import {
   MAX_TOTAL_YEN,
   MIN_MULTI_BUY_UNIT_COUNT,
 } from './limits';
-import type { Cart, ItemDiscount, ItemFields } from './types';
+import type { Cart, CartDiscount, ItemDiscount, ItemFields } from './types';
 
 /** The reason why an input or a change is not accepted. Each has a message in the locale files. */
 export type Refusal =
@@ -113,13 +113,29 @@ export function findItemRefusal(item: ItemFields): Refusal | null {
   );
 }
 
-/** Returns the first limit that `cart` breaks. */
+function findCartDiscountRefusal({ numerator, denominator }: CartDiscount): Refusal | null {
+  return findRangeRefusal(numerator, { ...PERCENT_RANGE, max: denominator - 1 });
+}
+
+function findBudgetRefusal({ budgetYen, giftCertificates }: Cart): Refusal | null {
+  const budgetRefusal = budgetYen === null ? null : findRangeRefusal(budgetYen, BUDGET_RANGE);
+  if (giftCertificates === null) return budgetRefusal;
+  return (
+    budgetRefusal ??
+    findRangeRefusal(giftCertificates.faceValueYen, PRICE_RANGE) ??
+    findRangeRefusal(giftCertificates.count, CERTIFICATE_COUNT_RANGE)
+  );
+}
+
+/** Returns the first limit that `cart` breaks. Changes and stored carts pass this same check. */
 export function findCartRefusal(cart: Cart): Refusal | null {
   if (cart.items.length > MAX_ITEM_COUNT) return 'cartFull';
   if (cart.coupons.length > MAX_COUPON_COUNT) return 'tooManyCoupons';
-  for (const item of cart.items) {
-    const refusal = findItemRefusal(item);
-    if (refusal !== null) return refusal;
-  }
-  return calculateTotals(cart).totalYen > MAX_TOTAL_YEN ? 'totalTooLarge' : null;
+  const fieldRefusal = [
+    ...cart.items.map(findItemRefusal),
+    ...cart.coupons.map(({ amountYen }) => findRangeRefusal(amountYen, PRICE_RANGE)),
+    cart.cartDiscount && findCartDiscountRefusal(cart.cartDiscount),
+    findBudgetRefusal(cart),
+  ].find((refusal) => refusal !== null);
+  return fieldRefusal ?? (calculateTotals(cart).totalYen > MAX_TOTAL_YEN ? 'totalTooLarge' : null);
 }

@@ -26,6 +26,15 @@ export interface Purchase extends Totals, Adjustments {
   correctedYen: number | null;
 }
 
+/**
+ * Returns an ID that stays the same until `cart` changes, so that repeating a checkout whose outcome
+ * was unknown replaces its record. Returns null if `cart` has no item.
+ */
+export function derivePurchaseId(cart: Cart): string | null {
+  const [newestItem] = cart.items;
+  return newestItem ? `${newestItem.id}.${calculateTotals(cart).totalYen}` : null;
+}
+
 export function createPurchase(cart: Cart, id: string, localDateTime: string): Purchase {
   return {
     id,
