@@ -10,6 +10,7 @@ const VARIANTS = {
   primary: { background: 'accent', border: 'accent', foreground: 'onAccent' },
   secondary: { background: 'card', border: 'border', foreground: 'text' },
   tinted: { background: 'accentTint', border: 'accentTint', foreground: 'accent' },
+  quietDanger: { background: 'page', border: 'border', foreground: 'danger' },
   danger: { background: 'dangerTint', border: 'dangerTint', foreground: 'danger' },
 } as const satisfies Record<string, Record<string, ColorRole>>;
 

@@ -1,5 +1,5 @@
 import { Children, Fragment, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -7,13 +7,18 @@ import { Inline } from './Layout';
 
 import { createStylesHook, RADIUS, SPACE } from '@/theme';
 
+const MIN_WIDTH_FOR_FULL_PADDING = 360;
+
 export function Divider() {
   return <View style={useStyles().divider} />;
 }
 
 export function Card({ style, ...viewProps }: ViewProps) {
   const styles = useStyles();
-  return <View {...viewProps} style={[styles.card, styles.padded, style]} />;
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_FULL_PADDING;
+  return (
+    <View {...viewProps} style={[styles.card, styles.padded, isNarrow && styles.narrow, style]} />
+  );
 }
 
 export interface CardHeadingProps {
@@ -66,6 +71,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.card,
   },
   padded: { padding: SPACE.lg, gap: SPACE.md },
+  narrow: { paddingHorizontal: SPACE.md },
   clipped: { overflow: 'hidden' },
   heading: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },
   divider: { height: 1, backgroundColor: colors.border },

@@ -32,7 +32,11 @@ export function Chip({
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[
+        styles.chip,
+        detail !== undefined && styles.detailedChip,
+        isSelected && styles.selected,
+      ]}
     >
       <AppText
         variant="segment"
@@ -65,15 +69,16 @@ export function ChipGroup({ label, children }: { label?: string; children: React
 }
 
 const useStyles = createStylesHook((colors) => ({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
   chip: {
     flexGrow: 1,
-    paddingHorizontal: SPACE.sm,
+    paddingHorizontal: 2,
     paddingVertical: SPACE.xs,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: RADIUS.control,
     backgroundColor: colors.card,
   },
+  detailedChip: { paddingHorizontal: SPACE.sm },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
 }));

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Animated, View } from 'react-native';
+import { Animated, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -10,6 +10,8 @@ import { useFollowingNumber } from '@/hooks/useAnimatedNumber';
 import { createStylesHook, DURATION_MS, RADIUS, SIZE, SPACE } from '@/theme';
 
 const THUMB_TRAVEL = 20;
+/** At normal text size. Larger text needs the icon's room. */
+const MIN_WIDTH_FOR_ICON = 260;
 
 interface RowTextProps {
   title: string;
@@ -78,9 +80,10 @@ interface LinkRowProps extends RowTextProps {
 }
 
 export function LinkRow({ icon, value, onPress, ...text }: LinkRowProps) {
+  const { width, fontScale } = useWindowDimensions();
   return (
     <RowControl label={[text.title, text.hint, value].filter(Boolean).join(', ')} onPress={onPress}>
-      <IconTile icon={icon} />
+      {width / fontScale >= MIN_WIDTH_FOR_ICON && <IconTile icon={icon} />}
       <RowText {...text} />
       {value !== undefined && (
         <AppText variant="amount" isInFixedArea>
@@ -104,8 +107,9 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
   },
-  fieldTitle: { flexGrow: 1 },
-  fieldControl: { minWidth: '58%', maxWidth: '100%', marginLeft: 'auto' },
+  // The title takes the spare width of a shared line; a wrapped control fills its own line.
+  fieldTitle: { flexGrow: 1000 },
+  fieldControl: { flexGrow: 1, minWidth: '58%', maxWidth: '100%' },
   fieldHint: { width: '100%' },
   track: {
     width: 50,

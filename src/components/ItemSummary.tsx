@@ -18,8 +18,9 @@ const SOURCE_ICONS: Record<ItemSource, IconName> = {
   voice: 'mic',
   keypad: 'calculator',
 };
-/** The window width, at normal text size, that a row needs besides its total to keep one line. */
-const ROW_WIDTH = { fixed: 295, perTotalCharacter: 11 };
+const TOTAL_CHARACTER_WIDTH = 11;
+/** The window width that a row needs besides its total, at normal text size, for each optional part. */
+const MIN_FREE_WIDTH = { sourceIcon: 220, rateBesideTotal: 295 };
 
 export interface ItemSummaryProps {
   item: Omit<CartItem, 'id' | 'createdAt'>;
@@ -56,27 +57,31 @@ export function ItemSummary({ item, totalYen, isApproximate, cartDiscountNote }:
   const t = useTranslate();
   const { width, fontScale } = useWindowDimensions();
   const total = formatYen(totalYen);
-  const isNarrow = width / fontScale < ROW_WIDTH.fixed + total.length * ROW_WIDTH.perTotalCharacter;
+  const freeWidth = width / fontScale - total.length * TOTAL_CHARACTER_WIDTH;
   const details = joinDetails(t, [
     item.label !== null && formatUnits(item),
     t(`tax.${item.basis}`),
-    cartDiscountNote,
   ]);
   return (
     <>
-      <IconTile icon={SOURCE_ICONS[item.source]} tone="neutral" />
+      {freeWidth >= MIN_FREE_WIDTH.sourceIcon && (
+        <IconTile icon={SOURCE_ICONS[item.source]} tone="neutral" />
+      )}
       <View style={styles.text}>
         <View style={styles.titleLine}>
           <AppText variant={item.label === null ? 'smallAmount' : 'bodyBold'} numberOfLines={2}>
             {item.label ?? formatUnits(item)}
           </AppText>
           {item.discount && <Badge text={describeDiscount(t, item.discount)} tone="danger" />}
+          {cartDiscountNote !== null && <Badge text={cartDiscountNote} tone="neutral" />}
         </View>
         <AppText variant="caption" color="secondaryText">
           {details}
         </AppText>
       </View>
-      <View style={isNarrow ? styles.stackedFigures : styles.figures}>
+      <View
+        style={freeWidth >= MIN_FREE_WIDTH.rateBesideTotal ? styles.figures : styles.stackedFigures}
+      >
         <TaxRateBadge taxRate={item.taxRate} />
         <View style={styles.total}>
           <AppText variant={total.length > 10 ? 'smallAmount' : 'amount'} isInFixedArea>
@@ -95,7 +100,13 @@ export function ItemSummary({ item, totalYen, isApproximate, cartDiscountNote }:
 
 const styles = StyleSheet.create({
   text: { flex: 1 },
-  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: 2,
+  },
   figures: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   stackedFigures: { flexDirection: 'column-reverse', alignItems: 'flex-end', gap: 2 },
   total: { minWidth: 64, alignItems: 'flex-end' },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenFrame } from './ScreenFrame';
@@ -7,23 +7,26 @@ import { ToastStack } from './ToastStack';
 import { TitleBar } from './TopBar';
 
 import { useIsShortWindow } from '@/hooks/useWindowLayout';
-import { SIZE, SPACE } from '@/theme';
+import { createStylesHook, SIZE, SPACE } from '@/theme';
 
 interface ScreenProps {
   title: string;
   /** Stays above the keyboard and the home bar while the content scrolls. */
   footer?: ReactNode;
+  /** Draws the footer without its bar, for controls that are part of the content. */
+  isFooterOnPage?: boolean;
   children: ReactNode;
 }
 
 /** A screen with a back button, a title, scrolling content and toasts. */
-export function Screen({ title, footer, children }: ScreenProps) {
+export function Screen({ title, footer, isFooterOnPage = false, children }: ScreenProps) {
+  const styles = useStyles();
   const gap = useIsShortWindow() ? SPACE.sm : SPACE.md;
   const bottomSpace = Math.max(useSafeAreaInsets().bottom, gap);
   const contentStyle = {
     gap,
     paddingTop: gap + SPACE.xs,
-    paddingBottom: footer ? 0 : bottomSpace + gap,
+    paddingBottom: footer ? SPACE.sm : bottomSpace + gap,
   };
   return (
     <ScreenFrame>
@@ -36,18 +39,18 @@ export function Screen({ title, footer, children }: ScreenProps) {
         >
           {children}
         </ScrollView>
-        <ToastStack bottom={footer ? 0 : bottomSpace} />
+        <ToastStack bottom={footer ? SPACE.sm : bottomSpace} />
       </View>
       {footer && (
-        <View style={[styles.column, { gap, paddingTop: SPACE.sm, paddingBottom: bottomSpace }]}>
-          {footer}
+        <View style={!isFooterOnPage && [styles.footerBar, { paddingTop: gap }]}>
+          <View style={[styles.column, { gap, paddingBottom: bottomSpace }]}>{footer}</View>
         </View>
       )}
     </ScreenFrame>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   body: { flex: 1 },
   column: {
     width: '100%',
@@ -56,4 +59,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
   },
   content: { flexGrow: 1 },
-});
+  footerBar: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.bar },
+}));

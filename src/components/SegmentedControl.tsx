@@ -4,13 +4,15 @@ import { AppText } from './AppText';
 
 import { createStylesHook, RADIUS, SIZE, SPACE } from '@/theme';
 
+export type Emphasis = 'low' | 'normal' | 'high';
+
 interface SegmentedControlProps<Value> {
   label: string;
   options: readonly Value[];
   value: Value;
   getTitle(option: Value): string;
-  /** Draws attention to a choice that the shopper should check. */
-  isHighlighted?: boolean;
+  /** `high` is a choice that the shopper should check; `low` has no effect on the current input. */
+  emphasis?: Emphasis;
   style?: StyleProp<ViewStyle>;
   onChange(value: NoInfer<Value>): void;
 }
@@ -20,16 +22,18 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   getTitle,
-  isHighlighted = false,
+  emphasis = 'normal',
   style,
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const selectedPillStyle = emphasis === 'low' ? styles.mutedPill : styles.selectedPill;
+  const selectedColor = emphasis === 'low' ? 'text' : 'onAccent';
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.group, isHighlighted && styles.highlighted, style]}
+      style={[styles.group, emphasis === 'high' && styles.highlighted, style]}
     >
       {options.map((option) => {
         const isSelected = option === value;
@@ -44,10 +48,10 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option)}
             style={({ pressed }) => [styles.segment, pressed && styles.pressed]}
           >
-            <View style={[styles.pill, isSelected && styles.selectedPill]}>
+            <View style={[styles.pill, isSelected && selectedPillStyle]}>
               <AppText
                 variant="segment"
-                color={isSelected ? 'onAccent' : 'secondaryText'}
+                color={isSelected ? selectedColor : 'secondaryText'}
                 align="center"
                 isInFixedArea
               >
@@ -93,5 +97,6 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACE.sm,
     borderRadius: RADIUS.segment,
   },
+  mutedPill: { backgroundColor: colors.border },
   selectedPill: { backgroundColor: colors.accent },
 }));

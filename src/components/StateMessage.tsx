@@ -23,7 +23,7 @@ interface StateMessageProps {
 export function StateMessage({ icon, tone, title, message, children }: StateMessageProps) {
   const isShortWindow = useIsShortWindow();
   return (
-    <Column gap={isShortWindow ? 'sm' : 'lg'} style={styles.state}>
+    <Column gap={isShortWindow ? 'md' : 'lg'} style={styles.state}>
       <IconTile icon={icon} tone={tone} size={isShortWindow ? 56 : 104} />
       <Column gap="xs" style={styles.text}>
         <AppText role="heading" variant="title" align="center">

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Inline } from './Layout';
-import { SegmentedControl } from './SegmentedControl';
+import { SegmentedControl, type Emphasis } from './SegmentedControl';
 
 import { PRICE_BASES, type PriceBasis, type TaxRate } from '@/domain/cart/types';
 import type { TaxChoice } from '@/hooks/useTaxChoice';
@@ -17,7 +17,7 @@ interface ChoiceProps<Value> {
   onChange(value: Value): void;
 }
 
-export function BasisControl(props: ChoiceProps<PriceBasis> & { isHighlighted?: boolean }) {
+export function BasisControl(props: ChoiceProps<PriceBasis> & { emphasis?: Emphasis }) {
   const t = useTranslate();
   return (
     <SegmentedControl
@@ -46,15 +46,13 @@ export function TaxRateControl({ showsRateNames = false, ...props }: TaxRateCont
 
 interface TaxControlsProps {
   choice: TaxChoice;
-  isBasisHighlighted?: boolean;
-  /** Names the rates if the window has room. */
-  isFullWidth?: boolean;
+  basisEmphasis?: Emphasis;
 }
 
 /** The rate and basis of the next item, on an entry screen. */
-export function TaxControls({ choice, isBasisHighlighted, isFullWidth = false }: TaxControlsProps) {
+export function TaxControls({ choice, basisEmphasis }: TaxControlsProps) {
   const { width, fontScale } = useWindowDimensions();
-  const hasRoom = isFullWidth && width / fontScale >= MIN_WIDTH_FOR_RATE_NAMES;
+  const hasRoom = width / fontScale >= MIN_WIDTH_FOR_RATE_NAMES;
   return (
     <Inline style={styles.row}>
       <TaxRateControl
@@ -62,19 +60,20 @@ export function TaxControls({ choice, isBasisHighlighted, isFullWidth = false }:
         value={choice.taxRate}
         showsRateNames={hasRoom && choice.taxRateOptions.length === 2}
         onChange={choice.selectTaxRate}
-        style={styles.control}
+        style={styles.rate}
       />
       <BasisControl
         value={choice.basis}
-        isHighlighted={isBasisHighlighted}
+        emphasis={basisEmphasis}
         onChange={choice.selectBasis}
-        style={styles.control}
+        style={styles.basis}
       />
     </Inline>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap' },
-  control: { flexGrow: 1 },
+  row: { alignItems: 'stretch' },
+  rate: { flexGrow: 1, flexShrink: 0 },
+  basis: { flexGrow: 1 },
 });

@@ -31,6 +31,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'value'> {
   kind?: 'text' | 'integer' | 'yen' | 'largeYen';
   icon?: IconName;
   refusal?: Refusal | null;
+  onFocusChange?(isFocused: boolean): void;
 }
 
 /** A labelled input with its refusal below it. Text is never cut: the refusal names the limit. */
@@ -40,6 +41,7 @@ export function TextField({
   kind = 'text',
   icon,
   refusal = null,
+  onFocusChange,
   ...inputProps
 }: TextFieldProps) {
   const t = useTranslate();
@@ -61,6 +63,11 @@ export function TextField({
   };
   const scaling = { allowFontScaling: !isLarge, maxFontSizeMultiplier: MAX_FONT_SCALE.content };
 
+  function changeFocus(hasFocus: boolean) {
+    setIsFocused(hasFocus);
+    onFocusChange?.(hasFocus);
+  }
+
   return (
     <Column gap="xs">
       <AppText variant="caption" color="secondaryText" aria-hidden>
@@ -80,8 +87,8 @@ export function TextField({
           autoComplete="off"
           placeholderTextColor={colors.secondaryText}
           selectionColor={colors.accent}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onFocus={() => changeFocus(true)}
+          onBlur={() => changeFocus(false)}
           style={[styles.input, fontStyle, isLarge && styles.largeInput]}
           {...scaling}
           {...inputProps}

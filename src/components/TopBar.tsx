@@ -60,5 +60,6 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
   },
 }));

@@ -38,7 +38,7 @@ export function AboutScreen() {
         />
       </RowCard>
       <AppText variant="caption" color="secondaryText" align="center">
-        {`${t('common.appName')} ${t('about.version', { version: device.appVersion })}`}
+        {t('about.version', { version: device.appVersion })}
       </AppText>
     </Screen>
   );

@@ -23,7 +23,7 @@ export function KeypadScreen({ route }: ScreenProps<'Keypad'>) {
 
   const keys = (
     <>
-      <TaxControls choice={keypad.taxChoice} isFullWidth />
+      <TaxControls choice={keypad.taxChoice} />
       <KeyGrid
         isQuantityActive={keypad.entry.activeField === 'quantity'}
         hasDiscount={keypad.discount !== null}
@@ -35,7 +35,7 @@ export function KeypadScreen({ route }: ScreenProps<'Keypad'>) {
   );
 
   return (
-    <Screen title={t('keypad.title')} footer={!isChoosingDiscount && keys}>
+    <Screen title={t('keypad.title')} footer={!isChoosingDiscount && keys} isFooterOnPage>
       <RunningTotal />
       <KeypadDisplay keypad={keypad} />
       {isChoosingDiscount && (

@@ -11,7 +11,8 @@ import { createStylesHook } from '@/theme';
 export function StaffNotice({ scale }: { scale: number }) {
   const styles = useStyles();
   const createFont = (size: number) => ({ fontSize: size * scale, lineHeight: size * scale * 1.4 });
-  const textProps = { color: 'onNotice', align: 'center', isInFixedArea: true } as const;
+  // The notice is for staff and is already sized to its space, so it ignores the system text size.
+  const textProps = { color: 'onNotice', align: 'center', allowFontScaling: false } as const;
   return (
     <View style={[styles.notice, { gap: 20 * scale }]}>
       <Inline gap="xl">

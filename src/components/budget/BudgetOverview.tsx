@@ -50,18 +50,18 @@ export function BudgetOverview({
         <AppText variant="captionBold" color="secondaryText">
           {title}
         </AppText>
-        <Inline gap="xs">
-          <SavingsBadge savedYen={savedYen} />
-          <BudgetBadge state={state} />
-        </Inline>
+        <BudgetBadge state={state} />
       </Spread>
-      <FittedAmount
-        testID={testID}
-        text={formatYen(totalYen)}
-        color={BUDGET_COLORS[state].total}
-        fontSize={fontSize}
-        maxWidth={contentWidth}
-      />
+      <Spread>
+        <FittedAmount
+          testID={testID}
+          text={formatYen(totalYen)}
+          color={BUDGET_COLORS[state].total}
+          fontSize={fontSize}
+          maxWidth={contentWidth}
+        />
+        <SavingsBadge savedYen={savedYen} />
+      </Spread>
       <BudgetBar status={status} />
       <Control
         label={`${budgetText}, ${actionText}`}

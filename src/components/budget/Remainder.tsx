@@ -3,6 +3,7 @@ import { AppText } from '../AppText';
 import type { BudgetStatus } from '@/domain/cart/budget';
 import { useTranslate } from '@/hooks/useTranslate';
 import { describeRemainder } from '@/i18n/describe';
+import { TEXT_VARIANTS } from '@/theme';
 
 const AMOUNT_PATTERN = /(¥[\d,]+)/;
 
@@ -16,10 +17,11 @@ export function Remainder({ status: { totalYen, budgetYen, state } }: { status: 
     <AppText
       variant={isOver ? 'bodyBold' : 'caption'}
       color={isOver ? 'danger' : 'secondaryText'}
-      style={{ lineHeight: 22 }}
+      isInFixedArea
+      style={{ lineHeight: TEXT_VARIANTS.bodyBold.lineHeight }}
     >
       {prefix}
-      <AppText variant="amount" color={isOver ? 'danger' : 'text'}>
+      <AppText variant="amount" color={isOver ? 'danger' : 'text'} isInFixedArea>
         {amount}
       </AppText>
       {suffix}

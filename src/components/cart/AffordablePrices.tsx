@@ -17,15 +17,24 @@ export function AffordablePrices() {
   const prices = useAppSelector(selectMaxAffordablePrices).filter(({ priceYen }) => priceYen > 0);
   const isCartFull = useAppSelector((state) => state.cart.items.length >= MAX_ITEM_COUNT);
   if (isCartFull) return null;
+
+  const priceTexts = prices.map(({ priceYen }) =>
+    t('total.upTo', { basis, amount: formatYen(priceYen) }),
+  );
+  const isSameAtEachRate = priceTexts.length > 1 && new Set(priceTexts).size === 1;
+  const lines = isSameAtEachRate
+    ? priceTexts.slice(0, 1)
+    : prices.map(({ taxRate }, index) => `${taxRate}%${t('common.separator')}${priceTexts[index]}`);
+
   return (
     <SummaryStrip tone="warning">
       <AppText variant="caption" color="warningText">
         {t(prices.length > 0 ? 'total.stillFits' : 'total.nothingFits')}
       </AppText>
       <View style={styles.prices}>
-        {prices.map(({ taxRate, priceYen }) => (
-          <AppText key={taxRate} variant="captionBold" color="warningText" align="right">
-            {t('total.upTo', { rate: taxRate, basis, amount: formatYen(priceYen) })}
+        {lines.map((line) => (
+          <AppText key={line} variant="captionBold" color="warningText" align="right">
+            {line}
           </AppText>
         ))}
       </View>

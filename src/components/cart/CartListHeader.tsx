@@ -22,11 +22,11 @@ function ListTitle() {
   const unitCount = useAppSelector((state) => countUnits(state.cart.items));
   return (
     <Inline style={styles.title}>
-      <AppText role="heading" variant="bodyBold">
+      <AppText role="heading" variant="bodyBold" isInFixedArea>
         {t('cart.heading')}
       </AppText>
       {unitCount > 0 && (
-        <AppText variant="captionBold" color="secondaryText">
+        <AppText variant="captionBold" color="secondaryText" isInFixedArea>
           {t('common.unitCount', { count: unitCount })}
         </AppText>
       )}

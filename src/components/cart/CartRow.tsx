@@ -77,7 +77,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: 6,
-    paddingRight: SPACE.lg,
+    paddingRight: SPACE.md,
     backgroundColor: colors.danger,
   },
   content: { backgroundColor: colors.card },

@@ -2,12 +2,14 @@ import { Note } from '../Note';
 import { StateMessage } from '../StateMessage';
 
 import { useTranslate } from '@/hooks/useTranslate';
+import { useIsShortWindow } from '@/hooks/useWindowLayout';
 
 export function EmptyCart() {
   const t = useTranslate();
+  const isShortWindow = useIsShortWindow();
   return (
     <StateMessage icon="shoppingBasket" title={t('cart.empty')}>
-      <Note icon="shieldCheck" text={t('cart.promise')} isCentered />
+      {!isShortWindow && <Note icon="shieldCheck" text={t('cart.promise')} isCentered />}
     </StateMessage>
   );
 }

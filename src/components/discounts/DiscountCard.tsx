@@ -36,9 +36,7 @@ export function DiscountCard({ draft, refusal, onChange }: DiscountCardProps) {
   const t = useTranslate();
   return (
     <Card style={styles.card}>
-      <AppText variant="bodyBold" style={styles.title}>
-        {t('discount.title')}
-      </AppText>
+      <AppText variant="bodyBold">{t('discount.title')}</AppText>
       <DiscountChips choice={draft.choice} onChoose={(choice) => onChange({ ...draft, choice })} />
       {draft.choice === 'custom' && (
         <>
@@ -69,8 +67,7 @@ export function DiscountCard({ draft, refusal, onChange }: DiscountCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.sm, padding: SPACE.md },
-  title: { paddingHorizontal: SPACE.xs },
+  card: { gap: SPACE.sm, paddingVertical: SPACE.md },
   fields: { alignItems: 'flex-end' },
   field: { flex: 1 },
 });

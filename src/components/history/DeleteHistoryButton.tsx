@@ -23,7 +23,7 @@ export function DeleteHistoryButton() {
       <Button
         title={t('history.deleteAll')}
         icon="trash"
-        variant="danger"
+        variant="quietDanger"
         isCompact
         onPress={() => setIsAsking(true)}
       />

@@ -55,7 +55,7 @@ const useStyles = createStylesHook((colors) => ({
   // Six 48-point columns are wider than the card's content on a 320-point screen.
   chart: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -SPACE.xs },
   column: { flex: 1, gap: SPACE.xs },
-  barArea: { height: BAR_HEIGHT.max, width: '76%', justifyContent: 'flex-end' },
+  barArea: { height: BAR_HEIGHT.max, width: '70%', justifyContent: 'flex-end' },
   bar: { borderRadius: RADIUS.badge, backgroundColor: colors.chartBar },
   selectedBar: { backgroundColor: colors.accent },
 }));

@@ -35,7 +35,7 @@ export function MonthSummary({ history }: { history: HistoryMonths }) {
           isDisabled={!history.hasEarlierMonth}
           onPress={() => selectMonth(addMonths(month, -1))}
         />
-        <AppText role="heading" variant="title" align="center">
+        <AppText role="heading" variant="title" align="center" isInFixedArea>
           {formatYearMonth(t, month)}
         </AppText>
         <IconButton

@@ -67,7 +67,7 @@ export function KeyGrid({ isQuantityActive, hasDiscount, onKey, onDiscount, onAd
                 style={[styles.key, styles.functionKey, hasDiscount && styles.activeKey]}
               >
                 <AppText
-                  variant="segment"
+                  variant="captionBold"
                   color={hasDiscount ? 'accent' : 'text'}
                   allowFontScaling={false}
                 >

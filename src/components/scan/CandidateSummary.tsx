@@ -62,7 +62,10 @@ export function CandidateSummary(props: CandidateSummaryProps) {
             quantityText={fields.quantity > 1 ? String(fields.quantity) : null}
             fontSize={fontSize}
           />
-          <Badge text={t(`tax.${fields.basis}`)} tone="neutral" />
+          <Badge
+            text={t(`tax.${fields.basis}`)}
+            tone={price.basis === null ? 'warning' : 'accent'}
+          />
         </Inline>
         <Inline style={styles.chips}>
           {otherPrice && (

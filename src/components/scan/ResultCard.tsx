@@ -6,6 +6,7 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Inline } from '../Layout';
+import type { Emphasis } from '../SegmentedControl';
 import { TaxControls } from '../TaxControls';
 
 import { CandidateSummary } from './CandidateSummary';
@@ -16,6 +17,11 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { useIsShortWindow } from '@/hooks/useWindowLayout';
 import { useAppSelector } from '@/store/hooks';
 import { SIZE, SPACE, useAppTheme } from '@/theme';
+
+function getBasisEmphasis(price: Scanner['price']): Emphasis {
+  if (price === null) return 'normal';
+  return price.basis === null ? 'high' : 'low';
+}
 
 function SearchStatus({ isStarting }: { isStarting: boolean }) {
   const t = useTranslate();
@@ -55,11 +61,7 @@ export function ResultCard({ scanner, isStarting }: { scanner: Scanner; isStarti
             <SearchStatus isStarting={isStarting} />
           )}
         </View>
-        <TaxControls
-          choice={scanner.taxChoice}
-          isBasisHighlighted={price?.basis === null}
-          isFullWidth
-        />
+        <TaxControls choice={scanner.taxChoice} basisEmphasis={getBasisEmphasis(price)} />
         {lastItem && <LastScannedItem key={lastItem.id} item={lastItem} scanner={scanner} />}
         <Button title={t('common.addToBasket')} icon="plus" onPress={scanner.pressCapture} />
         {isVolumeCaptureOn && !(isShortWindow && lastItem) && (

@@ -22,9 +22,10 @@ function ScanTotal() {
   return (
     <View style={useStyles().total}>
       <AppText variant="small" color="secondaryText" isInFixedArea>
-        {budgetYen === null
-          ? t('total.withTax')
-          : joinDetails(t, [t('total.short'), describeRemainder(t, totalYen, budgetYen)])}
+        {joinDetails(t, [
+          t('scan.total'),
+          budgetYen !== null && describeRemainder(t, totalYen, budgetYen),
+        ])}
       </AppText>
       <TotalFigure />
     </View>

@@ -4,7 +4,6 @@ import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { Inline } from '../Layout';
 import { ErrorNote, Note } from '../Note';
-import { TaxControls } from '../TaxControls';
 import { TextField } from '../TextField';
 import { EntryAmount } from '../entry/EntryAmount';
 import { LastItemRow } from '../entry/LastItemRow';
@@ -16,8 +15,13 @@ import { useIsShortWindow } from '@/hooks/useWindowLayout';
 import { describeDiscount } from '@/i18n/describe';
 import { SPACE } from '@/theme';
 
+interface TranscriptCardProps {
+  voice: VoiceEntry;
+  onTypingChange(isTyping: boolean): void;
+}
+
 /** The editable transcript and the item that it gives. */
-export function TranscriptCard({ voice }: { voice: VoiceEntry }) {
+export function TranscriptCard({ voice, onTypingChange }: TranscriptCardProps) {
   const t = useTranslate();
   const isShortWindow = useIsShortWindow();
   const { speech, fields, errorMessage, lastItem } = voice;
@@ -31,6 +35,7 @@ export function TranscriptCard({ voice }: { voice: VoiceEntry }) {
         autoCorrect={false}
         value={speech.transcript}
         onChangeText={speech.replaceTranscript}
+        onFocusChange={onTypingChange}
       />
       {fields && (
         <Inline style={styles.amountLine}>
@@ -47,7 +52,6 @@ export function TranscriptCard({ voice }: { voice: VoiceEntry }) {
       {fields && errorMessage === null && <TotalPreviewNote item={fields} />}
       {isIdle && lastItem && <LastItemRow item={lastItem} onUndo={voice.undoLastItem} />}
       {isIdle && !lastItem && <Note icon="info" text={t('voice.examples')} />}
-      <TaxControls choice={voice.taxChoice} isBasisHighlighted={voice.isBasisUnstated} />
     </Card>
   );
 }

@@ -1,11 +1,16 @@
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+
 import { ButtonRow } from '../ButtonRow';
 import { PermissionMessage } from '../PermissionMessage';
 import { Screen } from '../Screen';
+import { TaxControls } from '../TaxControls';
 import { RunningTotal } from '../budget/RunningTotal';
 import { KeypadFallback } from '../entry/KeypadFallback';
 
 import { MicrophoneButton } from './MicrophoneButton';
 import { TranscriptCard } from './TranscriptCard';
+
 
 import { usePermission } from '@/hooks/usePermission';
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
@@ -20,6 +25,19 @@ export function VoiceInput() {
   const { status, requestPermission } = usePermission(useServices().speechInput);
   const voice = useVoiceEntry();
   const { speech, fields } = voice;
+  // The microphone gives its room to the keyboard while the transcript is being corrected.
+  const [isTyping, setIsTyping] = useState(false);
+
+  useEffect(() => {
+    // Android's back button hides the keyboard but leaves the field focused.
+    const subscription = Keyboard.addListener('keyboardDidHide', Keyboard.dismiss);
+    return () => subscription.remove();
+  }, []);
+
+  function confirmEntry() {
+    Keyboard.dismiss();
+    voice.confirmEntry();
+  }
 
   if (status !== 'granted') {
     return (
@@ -32,13 +50,16 @@ export function VoiceInput() {
   return (
     <Screen
       title={t('voice.title')}
+      isFooterOnPage
       footer={
         <>
-          <MicrophoneButton
-            isListening={speech.isListening}
-            onStart={speech.startListening}
-            onStop={speech.stopListening}
-          />
+          {!isTyping && (
+            <MicrophoneButton
+              isListening={speech.isListening}
+              onStart={speech.startListening}
+              onStop={speech.stopListening}
+            />
+          )}
           <ButtonRow
             secondary={{
               title: t('common.useKeypad'),
@@ -48,14 +69,18 @@ export function VoiceInput() {
               title: t('common.addToBasket'),
               icon: 'plus',
               isDisabled: fields === null,
-              onPress: voice.confirmEntry,
+              onPress: confirmEntry,
             }}
           />
         </>
       }
     >
       <RunningTotal />
-      <TranscriptCard voice={voice} />
+      <TranscriptCard voice={voice} onTypingChange={setIsTyping} />
+      <TaxControls
+        choice={voice.taxChoice}
+        basisEmphasis={voice.isBasisUnstated ? 'high' : 'normal'}
+      />
     </Screen>
   );
 }
