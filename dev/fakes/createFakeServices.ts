@@ -1,8 +1,7 @@
-import type { DeviceService, KeyValueStorage, PermissionService, Services } from '@/services/types';
-
-import appConfig from '../../app.json';
+import type { KeyValueStorage, PermissionService, Services } from '@/services/types';
 
 import { createFakeCameraPreview } from './createFakeCameraPreview';
+import { createFakeDevice } from './createFakeDevice';
 import { createFakeRecognizer } from './createFakeRecognizer';
 import type { PermissionAnswer, Simulator } from './simulator';
 
@@ -29,21 +28,6 @@ function createFaultyStorage(
     getAllKeys: () => runUnless('failsReads', () => storage.getAllKeys()),
     setItem: (key, value) => runUnless('failsWrites', () => storage.setItem(key, value)),
     removeItem: (key) => runUnless('failsWrites', () => storage.removeItem(key)),
-  };
-}
-
-function createFakeDevice({ getSettings, output, setOutput }: Simulator): DeviceService {
-  return {
-    appVersion: appConfig.expo.version,
-    getLanguageCode: () => getSettings().languageCode,
-    openSettings: () => setOutput({ openSettingsCount: output.openSettingsCount + 1 }),
-    hideSplashScreen: () => setOutput({ isSplashVisible: false }),
-    announceMessage: (message) => output.announcements.push(message),
-    keepScreenAwake() {
-      setOutput({ isScreenAwake: true });
-      return () => setOutput({ isScreenAwake: false });
-    },
-    setAppearance: ({ colorScheme }) => setOutput({ colorScheme }),
   };
 }
 

@@ -13,15 +13,17 @@ export interface LaunchOptions extends StoredData {
   rawStorage?: Record<string, string>;
 }
 
+type Role = Parameters<Page['getByRole']>[0];
+
 export type AppDriver = ReturnType<typeof createAppDriver>;
 
 /** Drives the dev entry point as a shopper would. */
 export function createAppDriver(page: Page, locale: Locale = 'en') {
   const t = TRANSLATORS[locale];
-  const getControl = (role, name) => page.getByRole(role, { name, exact: true });
+  const getControl = (role: Role, name: string) => page.getByRole(role, { name, exact: true });
   const waitUntilInteractive = () => expect(page.getByTestId('double-tap-shield')).toHaveCount(0);
 
-  async function press(name, role = 'button') {
+  async function press(name: string, role: Role = 'button') {
     await waitUntilInteractive();
     await getControl(role, name).last().click();
   }
@@ -38,22 +40,22 @@ export function createAppDriver(page: Page, locale: Locale = 'en') {
       ...rawStorage,
     };
     await page.addInitScript(
-      ([settings, entries]) => {
+      ({ settings, entries }) => {
         window.initialSimulatorSettings = settings;
         if (sessionStorage.getItem('isSeeded')) return;
         sessionStorage.setItem('isSeeded', 'true');
         for (const [key, value] of Object.entries(entries)) localStorage.setItem(key, value);
       },
-      [settings, entries],
+      { settings, entries },
     );
     await page.goto('/');
     await page.getByTestId('cart-total').waitFor();
   }
 
-  const changeDevice = (changes) =>
-    page.evaluate((changes) => window.simulator.changeSettings(changes), changes);
+  const changeDevice = (changes: Partial<SimulatorSettings>) =>
+    page.evaluate((changes) => window.simulator?.changeSettings(changes), changes);
 
-  async function typeDigits(digits) {
+  async function typeDigits(digits: string) {
     for (const digit of digits) await press(digit);
   }
 
@@ -66,41 +68,43 @@ export function createAppDriver(page: Page, locale: Locale = 'en') {
     changeDevice,
     typeDigits,
     waitUntilInteractive,
-    choose: (name) => press(name, 'radio'),
-    fill: (name, text) => getControl('textbox', name).fill(text),
-    getText: (text) => page.getByText(text, { exact: true }).filter({ visible: true }).first(),
-    getRow: (index) => page.getByTestId('cart-row').nth(index),
+    choose: (name: string) => press(name, 'radio'),
+    fill: (name: string, text: string) => getControl('textbox', name).fill(text),
+    getText: (text: string) =>
+      page.getByText(text, { exact: true }).filter({ visible: true }).first(),
+    getRow: (index: number) => page.getByTestId('cart-row').nth(index),
     cartTotal: page.getByTestId('cart-total'),
     runningTotal: page.getByTestId('running-total').filter({ visible: true }),
-    pressVolumeKey: () => page.evaluate(() => window.simulator.pressVolumeKey()),
+    pressVolumeKey: () => page.evaluate(() => window.simulator?.pressVolumeKey()),
 
-    async openMenuEntry(name) {
+    async openMenuEntry(name: string) {
       await press(t('cart.menu'));
       await press(name);
     },
 
-    async addByKeypad(digits) {
+    async addByKeypad(digits: string) {
       await typeDigits(digits);
       await press(t('keypad.add'));
     },
 
-    async showTag(name) {
+    async showTag(name: keyof typeof SAMPLE_TAGS) {
       await changeDevice({ tagLines: SAMPLE_TAGS[name] });
       await page.getByTestId('entry-amount').waitFor();
     },
 
-    async speak(transcript) {
+    async speak(transcript: string) {
       await changeDevice({ transcripts: transcript ? [transcript] : [] });
       await press(t('voice.microphone'), 'switch');
       await press(t('voice.microphone'), 'switch');
     },
 
     /** Drags a row to the left by `distance` and keeps the pointer down. */
-    async dragRow(index, distance) {
+    async dragRow(index: number, distance: number) {
       await waitUntilInteractive();
       const row = page.getByTestId('cart-row').nth(index);
       await row.scrollIntoViewIfNeeded();
       const box = await row.boundingBox();
+      if (box === null) throw new Error(`The row at index ${index} is not visible`);
       const [x, y] = [box.x + box.width - 30, box.y + box.height / 2];
       await page.mouse.move(x, y);
       await page.mouse.down();

@@ -13,26 +13,42 @@ export async function emulatePhone(page: Page, phoneName: keyof typeof PHONES) {
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
-/**
- * Enlarges the text on screen as a phone's text size setting would. The browser has no such setting,
- * so this reads `allowFontScaling` and `maxFontSizeMultiplier` from each text's React props.
- */
-export function scaleText(page: Page, fontScale: number) {
-  return page.evaluate((fontScale) => {
-    function findScale(element) {
-      let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
-      while (fiber && fiber.memoizedProps?.maxFontSizeMultiplier === undefined)
-        fiber = fiber.return;
-      if (!fiber || fiber.memoizedProps.allowFontScaling === false) return 1;
-      return Math.min(fontScale, fiber.memoizedProps.maxFontSizeMultiplier);
+/** Makes every mounted `useWindowDimensions` report `fontScale`, which is always 1 in a browser. */
+function reportFontScale(fontScale) {
+  const root = document.getElementById('root');
+  const container = root[Object.keys(root).find((key) => key.startsWith('__reactContainer'))];
+  const fibers = [container.stateNode.current];
+  for (const fiber of fibers) {
+    for (let hook = fiber.memoizedState; hook; hook = hook.next) {
+      if (hook.memoizedState?.fontScale) hook.queue?.dispatch({ ...hook.memoizedState, fontScale });
     }
-    const texts = [...document.querySelectorAll('[dir], input')].map((element) => {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      return { element, scale: findScale(element), fontSize, lineHeight };
-    });
-    for (const { element, scale, fontSize, lineHeight } of texts) {
-      element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
-      element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
-    }
-  }, fontScale);
+    fibers.push(...[fiber.child, fiber.sibling].filter(Boolean));
+  }
+}
+
+/** Enlarges each text, within the `allowFontScaling` and `maxFontSizeMultiplier` of its props. */
+function enlargeTexts(fontScale) {
+  function findScale(element) {
+    let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
+    while (fiber && fiber.memoizedProps?.maxFontSizeMultiplier === undefined) fiber = fiber.return;
+    if (!fiber || fiber.memoizedProps.allowFontScaling === false) return 1;
+    return Math.min(fontScale, fiber.memoizedProps.maxFontSizeMultiplier);
+  }
+  const texts = [...document.querySelectorAll('[dir], [dir] > span, input')].map((element) => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    return { element, scale: findScale(element), fontSize, lineHeight };
+  });
+  for (const { element, scale, fontSize, lineHeight } of texts) {
+    element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+    element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+  }
+}
+
+/** Imitates a phone's text size setting on the current screen. The browser has no such setting. */
+export async function scaleText(page: Page, fontScale: number) {
+  await page.evaluate(reportFontScale, fontScale);
+  await page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
+  await page.evaluate(enlargeTexts, fontScale);
 }
