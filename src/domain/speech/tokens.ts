@@ -51,7 +51,7 @@ export function isNumeralPart(term: Term | undefined): term is NumeralPart {
 }
 
 /** Returns whether `term` is a product name or a word that the vocabulary lacks. */
-export function isPlainWord(term: Term | undefined): term is WordToken {
+function isPlainWord(term: Term | undefined): term is WordToken {
   return term?.kind === 'unknown' || term?.kind === 'productName';
 }
 
