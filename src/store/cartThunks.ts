@@ -55,7 +55,9 @@ export function emptyCart(): AppThunk {
 
 export function setBudget(budget: CartBudget): AppThunk {
   return (dispatch) => {
-    dispatch(changeCart(cartActions.budgetChanged(budget)));
-    if (budget.budgetYen !== null) dispatch(settingsChanged({ lastBudgetYen: budget.budgetYen }));
+    const refusal = dispatch(changeCart(cartActions.budgetChanged(budget)));
+    if (refusal === null && budget.budgetYen !== null) {
+      dispatch(settingsChanged({ lastBudgetYen: budget.budgetYen }));
+    }
   };
 }

@@ -1,5 +1,3 @@
-import { nanoid } from '@reduxjs/toolkit';
-
 import { cartActions } from './cartSlice';
 import { changeCart } from './cartThunks';
 import type { AppThunk } from './createStore';
@@ -13,7 +11,12 @@ import {
 import { MonthFullError, type HistoryRepository } from './persistence/historyRepository';
 
 import { getLocalDateTime, getMonth } from '@/domain/history/months';
-import { createPurchase, upsertPurchase, type Purchase } from '@/domain/history/purchase';
+import {
+  createPurchase,
+  derivePurchaseId,
+  upsertPurchase,
+  type Purchase,
+} from '@/domain/history/purchase';
 
 export type HistoryWriteResult = 'saved' | 'failed' | 'monthFull';
 
@@ -105,16 +108,21 @@ export function deleteAllHistory(): AppThunk<Promise<HistoryWriteResult>> {
  */
 export function checkOutCart(): AppThunk<Promise<HistoryWriteResult>> {
   return async (dispatch, getState, { clock, saveCart }) => {
+    const { cart } = getState();
+    const purchaseId = derivePurchaseId(cart);
+    if (purchaseId === null) return 'failed';
     const localDateTime = getLocalDateTime(clock.getDate());
-    const pendingCheckout = { purchaseId: nanoid(), month: getMonth(localDateTime) };
-    if (dispatch(changeCart(cartActions.optionsChanged({ pendingCheckout }))) !== null)
-      return 'failed';
+    const pendingCheckout = { purchaseId, month: getMonth(localDateTime) };
+    const refusal = dispatch(changeCart(cartActions.optionsChanged({ pendingCheckout })));
+    if (refusal !== null) return 'failed';
 
-    const result = (await saveCart())
-      ? await dispatch(
-          savePurchase(createPurchase(getState().cart, pendingCheckout.purchaseId, localDateTime)),
-        )
-      : 'failed';
+    const isMarkerSaved = await saveCart();
+    // Saving can merge in a stored cart that loaded late, whose items the shopper has not confirmed.
+    const hasSameItems = getState().cart.items.length === cart.items.length;
+    const result =
+      isMarkerSaved && hasSameItems
+        ? await dispatch(savePurchase(createPurchase(cart, purchaseId, localDateTime)))
+        : 'failed';
     dispatch(
       result === 'saved'
         ? cartActions.cartEmptied(getState().settings.defaultBasis)

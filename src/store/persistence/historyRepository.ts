@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { monthSchema } from './schemas';
 import { readStoredValue, serializeValue, writeBackup } from './storedValue';
 import { createTaskQueue } from './taskQueue';
@@ -19,17 +21,28 @@ export function createHistoryRepository(storage: KeyValueStorage) {
   const enqueueTask = createTaskQueue();
   const readMonth = (month: string) => readStoredValue(storage, KEY_PREFIX + month, monthSchema);
 
+  /** Removes `key` if `json` is null. A write can take effect and still reject, so it is read back. */
+  async function writeMonth(key: string, json: string | null) {
+    try {
+      await (json === null ? storage.removeItem(key) : storage.setItem(key, json));
+    } catch (error) {
+      if ((await storage.getItem(key)) !== json) throw error;
+    }
+  }
+
   async function updateMonth(month: string, update: (purchases: Purchase[]) => Purchase[]) {
     const key = KEY_PREFIX + month;
     const stored = await readMonth(month);
     const purchases = update(stored.status === 'valid' ? stored.value.purchases : []);
+    // One invalid purchase would make the whole month unreadable.
+    v.assert(monthSchema, { purchases });
     const json = serializeValue({ purchases });
     const byteCount = new TextEncoder().encode(json).length;
     if (byteCount > MAX_MONTH_BYTES) {
       throw new MonthFullError(`${key} needs ${byteCount} bytes; the limit is ${MAX_MONTH_BYTES}`);
     }
     if (stored.status === 'unreadable') await writeBackup(storage, key, stored.json);
-    await (purchases.length > 0 ? storage.setItem(key, json) : storage.removeItem(key));
+    await writeMonth(key, purchases.length > 0 ? json : null);
     return purchases;
   }
 

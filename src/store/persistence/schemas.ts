@@ -1,12 +1,6 @@
 import * as v from 'valibot';
 
-import {
-  BUDGET_RANGE,
-  CERTIFICATE_COUNT_RANGE,
-  findCartRefusal,
-  PRICE_RANGE,
-  type IntegerRange,
-} from '@/domain/cart/refusals';
+import { BUDGET_RANGE, findCartRefusal } from '@/domain/cart/refusals';
 import {
   DISCOUNT_ROUNDINGS,
   FOOD_TAX_RATES,
@@ -20,12 +14,10 @@ import { DEFAULT_RATES, LOCALES, THEME_PREFERENCES, type Settings } from '@/doma
 
 export type StoredSchema<T> = v.GenericSchema<unknown, T>;
 
-function createRangeSchema({ min, max }: IntegerRange) {
-  return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
-}
-
 const wholeNumber = v.pipe(v.number(), v.integer(), v.minValue(0));
-const budget = v.nullable(createRangeSchema(BUDGET_RANGE));
+const budget = v.nullable(
+  v.pipe(wholeNumber, v.minValue(BUDGET_RANGE.min), v.maxValue(BUDGET_RANGE.max)),
+);
 const taxRate = v.picklist(TAX_RATES);
 const basis = v.picklist(PRICE_BASES);
 
@@ -47,31 +39,21 @@ const itemEntries = {
 };
 
 const cartDiscount = v.nullable(
-  v.pipe(
-    v.object({
-      numerator: wholeNumber,
-      denominator: wholeNumber,
-      scope: v.picklist(['all', 'food']),
-    }),
-    v.check(({ numerator, denominator }) => numerator < denominator),
-  ),
+  v.object({
+    numerator: wholeNumber,
+    denominator: wholeNumber,
+    scope: v.picklist(['all', 'food']),
+  }),
 );
 
 export const cartSchema: StoredSchema<Cart> = v.pipe(
   v.object({
     items: v.array(v.object({ ...itemEntries, id: v.string(), createdAt: v.string() })),
     budgetYen: budget,
-    giftCertificates: v.nullable(
-      v.object({
-        faceValueYen: createRangeSchema(PRICE_RANGE),
-        count: createRangeSchema(CERTIFICATE_COUNT_RANGE),
-      }),
-    ),
+    giftCertificates: v.nullable(v.object({ faceValueYen: wholeNumber, count: wholeNumber })),
     displayMode: basis,
     cartDiscount,
-    coupons: v.array(
-      v.object({ id: v.string(), amountYen: createRangeSchema(PRICE_RANGE), taxRate }),
-    ),
+    coupons: v.array(v.object({ id: v.string(), amountYen: wholeNumber, taxRate })),
     discountRounding: v.picklist(DISCOUNT_ROUNDINGS),
     pairBasis: v.nullable(basis),
     pendingCheckout: v.nullable(v.object({ purchaseId: v.string(), month: v.string() })),
