@@ -14,11 +14,12 @@ export function useJapanDate(): string {
   const [japanDate, setJapanDate] = useState(() => getJapanDate(clock.getDate()));
   useEffect(() => {
     if (!isForeground) return;
-    const timer = setInterval(
-      () => setJapanDate(getJapanDate(clock.getDate())),
-      REFRESH_INTERVAL_MS,
-    );
+    const timer = setInterval(() => {
+      // React may render the caller once more even for an equal state.
+      const currentDate = getJapanDate(clock.getDate());
+      if (currentDate !== japanDate) setJapanDate(currentDate);
+    }, REFRESH_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [clock, isForeground]);
+  }, [clock, isForeground, japanDate]);
   return japanDate;
 }

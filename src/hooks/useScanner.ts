@@ -41,11 +41,15 @@ export function useScanner(isReading: boolean) {
   const tagKey = candidate && getTagKey(candidate);
   const price = candidate && resolveScanCandidate(candidate, { pairBasis, foodTaxRate, japanDate });
   const taxChoice = useTaxChoice(
-    price && tagKey ? { inputKey: tagKey, taxRate: price.taxRate, basis: null } : null,
+    price && { inputKey: `${tagKey}:${price.taxRate}`, taxRate: price.taxRate, basis: null },
   );
 
-  const [discountedTagKey, setDiscountedTagKey] = useState<string | null>(null);
-  const discount = tagKey === discountedTagKey ? (price?.suggestedDiscount ?? null) : null;
+  // Many tags share a price, so an accepted offer holds only for that price with that discount,
+  // and only until an item is captured without it.
+  const offer = price?.suggestedDiscount ?? null;
+  const offerKey = JSON.stringify([tagKey, offer]);
+  const [acceptedOfferKey, setAcceptedOfferKey] = useState<string | null>(null);
+  const discount = offerKey === acceptedOfferKey ? offer : null;
 
   const fields =
     price &&
@@ -69,6 +73,7 @@ export function useScanner(isReading: boolean) {
       showToast({ message: t('scan.noPrice') });
       return;
     }
+    if (discount === null) setAcceptedOfferKey(null);
     const refusal = addEntry(fields);
     if (refusal !== null) showRefusal(refusal);
   }
@@ -88,7 +93,7 @@ export function useScanner(isReading: boolean) {
     pressCapture: useCaptureTrigger(isReading, capturePrice),
     selectPairBasis: (basis: PriceBasis) =>
       applyChange(cartActions.optionsChanged({ pairBasis: basis })),
-    toggleSuggestedDiscount: () => setDiscountedTagKey(discount === null ? tagKey : null),
+    toggleSuggestedDiscount: () => setAcceptedOfferKey(discount === null ? offerKey : null),
     changeLastItem,
     undoLastItem,
   };

@@ -17,7 +17,10 @@ export function useStatusNotices(): void {
   const hasWriteFailed = useAppSelector(({ storageStatus }) =>
     Object.values(storageStatus.hasWriteFailed).includes(true),
   );
-  const showMessage = useEffectEvent((key: MessageKey) => showToast({ message: t(key) }));
+  // A storage fault must not hide the result of the shopper's own action, such as a failed checkout.
+  const showMessage = useEffectEvent((key: MessageKey) =>
+    showToast({ message: t(key), keepsMessages: true }),
+  );
 
   useEffect(() => {
     if (loadProblem !== null) showMessage(`storage.${loadProblem.key}.${loadProblem.problem}`);

@@ -8,6 +8,8 @@ const MAX_TOAST_COUNT = 3;
 interface ToastContent {
   message: string;
   onUndo?: () => void;
+  /** Adds this toast to the plain messages instead of replacing them. */
+  keepsMessages?: boolean;
 }
 
 export interface Toast extends ToastContent {
@@ -33,11 +35,10 @@ export function useToastState(): [readonly Toast[], ToastActions] {
     (content: ToastContent) => {
       const id = nextId.current++;
       const dismiss = () => setToasts((current) => current.filter((toast) => toast.id !== id));
-      setToasts((current) =>
-        [...current.filter((toast) => toast.onUndo), { ...content, id, dismiss }].slice(
-          -MAX_TOAST_COUNT,
-        ),
-      );
+      setToasts((current) => {
+        const keptToasts = current.filter((toast) => toast.onUndo || content.keepsMessages);
+        return [...keptToasts, { ...content, id, dismiss }].slice(-MAX_TOAST_COUNT);
+      });
       setTimeout(dismiss, TOAST_DURATION_MS);
       device.announceMessage(content.message);
     },

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { useRefusalToast } from './useCartChange';
 import { useItemEntry } from './useItemEntry';
 import { useSpeechSession } from './useSpeechSession';
@@ -35,7 +37,10 @@ export function useVoiceEntry() {
 
   const result = parseSpokenPrice(speech.transcript, useAppSelector(selectFoodTaxRate));
   const spokenPrice = 'error' in result ? null : result;
-  const taxChoice = useTaxChoice(spokenPrice && { ...spokenPrice, inputKey: speech.transcript });
+  // The same words for the next item are a new input, to which no earlier override applies.
+  const [addCount, setAddCount] = useState(0);
+  const inputKey = `${addCount}:${speech.transcript}`;
+  const taxChoice = useTaxChoice(spokenPrice && { ...spokenPrice, inputKey });
   const fields =
     spokenPrice &&
     createItemFields({ ...spokenPrice, taxRate: taxChoice.taxRate, basis: taxChoice.basis });
@@ -56,8 +61,12 @@ export function useVoiceEntry() {
   function confirmEntry() {
     if (fields === null) return;
     const refusal = addEntry(fields);
-    if (refusal === null) speech.replaceTranscript('');
-    else showRefusal(refusal);
+    if (refusal !== null) {
+      showRefusal(refusal);
+      return;
+    }
+    speech.replaceTranscript('');
+    setAddCount(addCount + 1);
   }
 
   return {
