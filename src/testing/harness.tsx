@@ -14,6 +14,9 @@ import type { Services } from '@/services/types';
 
 const FIXED_DATE = '2027-01-10T12:00:00+09:00';
 
+// React's development build captures a stack trace for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 8;
+
 export interface LaunchOptions extends StoredData {
   device?: Partial<SimulatorSettings>;
   /** Storage entries as they are, for corrupt values. */
