@@ -2,11 +2,11 @@
 
 import { test } from '@playwright/test';
 
+import { LOCALES } from '@/domain/settings';
+
 import { SCREEN_STATES } from './states';
 import { createAppDriver } from './testing/appDriver';
 import { emulatePhone, scaleText } from './testing/phones';
-
-import { LOCALES } from '@/domain/settings';
 
 const SETTLE_DELAY_MS = 150;
 

@@ -109,9 +109,9 @@ describe('a double tap', () => {
   test('cannot reach the screen that the first tap opened', async () => {
     await launchApp();
     await press(t('cart.keypad'));
-    expect(screen.getByTestId('double-tap-shield')).toBeOnTheScreen();
+    expect(screen.getByTestId('double-tap-guard')).toBeOnTheScreen();
     await advanceTime(300);
-    expect(screen.queryByTestId('double-tap-shield')).toBeNull();
+    expect(screen.queryByTestId('double-tap-guard')).toBeNull();
   });
 });
 

@@ -128,3 +128,9 @@ test('the error boundary offers recovery and keeps the cart', async () => {
   await press(t('crash.recover'));
   expect(getCartTotal()).toHaveTextContent('¥500');
 });
+
+test('an unreadable cart and unreadable settings each get their message', async () => {
+  await launchApp({ rawStorage: { cart: '{', settings: '{' } });
+  expectText(t('storage.cart.unreadable'));
+  expectText(t('storage.settings.unreadable'));
+});

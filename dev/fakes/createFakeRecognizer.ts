@@ -2,7 +2,7 @@ import type { PermissionService, SpeechInput } from '@/services/types';
 
 import type { Simulator } from './simulator';
 
-export const TRANSCRIPT_DELAY_MS = 300;
+const TRANSCRIPT_DELAY_MS = 300;
 
 /** Hears `SimulatorSettings.transcripts` shortly after it starts, and listens until it is stopped. */
 export function createFakeRecognizer(

@@ -1,9 +1,9 @@
+import { createPurchase } from '@/domain/history/purchase';
+
 import { createSampleHistory } from '../../dev/samples/storedData';
 
 import { createGroceryCart, MEMBER_DAY_DISCOUNTS } from './samples';
 import type { ScreenStates } from './types';
-
-import { createPurchase } from '@/domain/history/purchase';
 
 async function openHistory(app, options = {}) {
   const history = createSampleHistory('2026-12', 7, [2, 6, 9, 13, 17, 20, 24, 28]);

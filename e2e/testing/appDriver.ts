@@ -1,11 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 
+import type { Locale } from '@/domain/settings';
+import { TRANSLATORS } from '@/i18n/translate';
+
 import type { SimulatorSettings } from '../../dev/fakes/simulator';
 import { serializeStoredData, type StoredData } from '../../dev/samples/storedData';
 import { SAMPLE_TAGS } from '../../dev/samples/tags';
-
-import type { Locale } from '@/domain/settings';
-import { TRANSLATORS } from '@/i18n/translate';
 
 export interface LaunchOptions extends StoredData {
   device?: Partial<SimulatorSettings>;
@@ -21,7 +21,7 @@ export type AppDriver = ReturnType<typeof createAppDriver>;
 export function createAppDriver(page: Page, locale: Locale = 'en') {
   const t = TRANSLATORS[locale];
   const getControl = (role: Role, name: string) => page.getByRole(role, { name, exact: true });
-  const waitUntilInteractive = () => expect(page.getByTestId('double-tap-shield')).toHaveCount(0);
+  const waitUntilInteractive = () => expect(page.getByTestId('double-tap-guard')).toHaveCount(0);
 
   async function press(name: string, role: Role = 'button') {
     await waitUntilInteractive();

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { Column } from './Layout';
-import { Note } from './Note';
-
 import type { Adjustments } from '@/domain/cart/calculateAdjustments';
 import { formatSignedYen } from '@/domain/formatYen';
 import { useTranslate } from '@/hooks/useTranslate';
 import { SPACE } from '@/theme';
+
+import { Column } from './Layout';
+import { Note } from './Note';
 
 /** Explains the difference between the sum of the rows and the total. */
 export function AdjustmentNotes({ roundingYen, couponYen }: Adjustments) {

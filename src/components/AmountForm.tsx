@@ -1,14 +1,14 @@
+import type { IntegerRange } from '@/domain/cart/refusals';
+import { useIntegerField } from '@/hooks/useIntegerField';
+import { useLeaveConfirmation } from '@/hooks/useLeaveConfirmation';
+import { useTranslate } from '@/hooks/useTranslate';
+
 import { ButtonRow } from './ButtonRow';
 import { Card } from './Card';
 import { DiscardDialog } from './DiscardDialog';
 import { Note } from './Note';
 import { Screen } from './Screen';
 import { TextField } from './TextField';
-
-import type { IntegerRange } from '@/domain/cart/refusals';
-import { useIntegerField } from '@/hooks/useIntegerField';
-import { useLeaveConfirmation } from '@/hooks/useLeaveConfirmation';
-import { useTranslate } from '@/hooks/useTranslate';
 
 interface AmountFormProps {
   title: string;

@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACE, TONES, useAppTheme, type Tone } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-
-import { RADIUS, SPACE, TONES, useAppTheme, type Tone } from '@/theme';
 
 interface BadgeProps {
   text: string;
@@ -11,7 +12,7 @@ interface BadgeProps {
   icon?: IconName;
 }
 
-export function Badge({ text, tone, icon }: BadgeProps) {
+export const Badge = memo(function Badge({ text, tone, icon }: BadgeProps) {
   const { colors } = useAppTheme();
   const { foreground, background } = TONES[tone];
   return (
@@ -22,7 +23,7 @@ export function Badge({ text, tone, icon }: BadgeProps) {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,10 +1,10 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { RADIUS, SIZE, SPACE, useAppTheme, type ColorRole } from '@/theme';
+
 import { AppText } from './AppText';
 import { Control } from './Control';
 import { Icon, type IconName } from './Icon';
-
-import { RADIUS, SIZE, SPACE, useAppTheme, type ColorRole } from '@/theme';
 
 const VARIANTS = {
   primary: { background: 'accent', border: 'accent', foreground: 'onAccent' },

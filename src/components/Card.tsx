@@ -1,11 +1,11 @@
 import { Children, Fragment, type ReactNode } from 'react';
 import { useWindowDimensions, View, type ViewProps } from 'react-native';
 
+import { createStylesHook, RADIUS, SPACE } from '@/theme';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Inline } from './Layout';
-
-import { createStylesHook, RADIUS, SPACE } from '@/theme';
 
 const MIN_WIDTH_FOR_FULL_PADDING = 360;
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { createStylesHook, RADIUS, SPACE } from '@/theme';
+
 import { AppText } from './AppText';
 import { Control } from './Control';
-
-import { createStylesHook, RADIUS, SPACE } from '@/theme';
 
 interface ChipProps {
   title: string;

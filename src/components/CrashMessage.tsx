@@ -1,10 +1,10 @@
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { Button } from './Button';
-import { StateMessage } from './StateMessage';
-
 import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, SPACE } from '@/theme';
+
+import { Button } from './Button';
+import { StateMessage } from './StateMessage';
 
 /** The error boundary's fallback. The store is outside the boundary, so the cart survives. */
 export function CrashMessage({ resetErrorBoundary }: { resetErrorBoundary(): void }) {

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { Animated, ScrollView } from 'react-native';
 
+import { useFollowingNumber } from '@/hooks/useAnimatedNumber';
+import { createStylesHook, DURATION_MS, RADIUS, SPACE } from '@/theme';
+
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Column } from './Layout';
 import { Overlay } from './Overlay';
-
-import { useFollowingNumber } from '@/hooks/useAnimatedNumber';
-import { createStylesHook, DURATION_MS, RADIUS, SPACE } from '@/theme';
 
 interface DialogProps {
   icon: IconName;
@@ -26,7 +26,7 @@ export function Dialog({ icon, title, message, children, onDismiss }: DialogProp
   return (
     <Overlay label={title} progress={progress} style={styles.layer} onDismiss={onDismiss}>
       <Animated.View style={[styles.dialog, { opacity: progress }]}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Column style={styles.text}>
             <IconTile icon={icon} tone="danger" size={56} isRound />
             <AppText role="heading" variant="title" align="center">

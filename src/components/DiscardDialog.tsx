@@ -1,8 +1,8 @@
-import { ButtonRow } from './ButtonRow';
-import { Dialog } from './Dialog';
-
 import type { LeaveConfirmation } from '@/hooks/useLeaveConfirmation';
 import { useTranslate } from '@/hooks/useTranslate';
+
+import { ButtonRow } from './ButtonRow';
+import { Dialog } from './Dialog';
 
 export function DiscardDialog({ confirmation }: { confirmation: LeaveConfirmation }) {
   const t = useTranslate();

@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { AppText, type AppTextProps } from './AppText';
-
 import { createAmountStyle, MAX_FONT_SCALE } from '@/theme';
+
+import { AppText, type AppTextProps } from './AppText';
 
 /** Upper bounds of Inter Bold's tabular glyph widths, in em. */
 const GLYPH_WIDTH_EM = { comma: 0.3, other: 0.66 };
@@ -21,7 +22,12 @@ export function fitFontSize(text: string, fontSize: number, maxWidth: number): n
 }
 
 /** An amount that follows the system text size but shrinks to stay on one line within `maxWidth`. */
-export function FittedAmount({ text, fontSize, maxWidth, ...textProps }: FittedAmountProps) {
+export const FittedAmount = memo(function FittedAmount({
+  text,
+  fontSize,
+  maxWidth,
+  ...textProps
+}: FittedAmountProps) {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.fixedArea);
   const amountStyle = createAmountStyle(fitFontSize(text, fontSize * fontScale, maxWidth));
   return (
@@ -29,4 +35,4 @@ export function FittedAmount({ text, fontSize, maxWidth, ...textProps }: FittedA
       {text}
     </AppText>
   );
-}
+});

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { Animated, useWindowDimensions, View } from 'react-native';
 
+import { useFollowingNumber } from '@/hooks/useAnimatedNumber';
+import { createStylesHook, DURATION_MS, RADIUS, SIZE, SPACE } from '@/theme';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { RowControl } from './RowControl';
 
-import { useFollowingNumber } from '@/hooks/useAnimatedNumber';
-import { createStylesHook, DURATION_MS, RADIUS, SIZE, SPACE } from '@/theme';
-
 const THUMB_TRAVEL = 20;
-/** At normal text size. Larger text needs the icon's room. */
+/** The window width, at normal text size, below which the icon is omitted. */
 const MIN_WIDTH_FOR_ICON = 260;
 
 interface RowTextProps {

@@ -1,7 +1,7 @@
+import { createStylesHook, RADIUS } from '@/theme';
+
 import { Control } from './Control';
 import { Icon, type IconName } from './Icon';
-
-import { createStylesHook, RADIUS } from '@/theme';
 
 interface IconButtonProps {
   icon: IconName;

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
-
 import { TONES, useAppTheme, type Tone } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
 
 interface IconTileProps {
   icon: IconName;

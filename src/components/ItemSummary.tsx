@@ -1,17 +1,17 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Badge } from './Badge';
-import type { IconName } from './Icon';
-import { IconTile } from './IconTile';
-import { TaxRateBadge } from './TaxRateBadge';
-
 import type { CartItem, ItemSource } from '@/domain/cart/types';
 import { formatYen } from '@/domain/formatYen';
 import { useTranslate } from '@/hooks/useTranslate';
 import { describeDiscount, describeTaxRate, joinDetails } from '@/i18n/describe';
 import type { Translate } from '@/i18n/translate';
 import { SPACE } from '@/theme';
+
+import { AppText } from './AppText';
+import { Badge } from './Badge';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { TaxRateBadge } from './TaxRateBadge';
 
 const SOURCE_ICONS: Record<ItemSource, IconName> = {
   camera: 'scanText',

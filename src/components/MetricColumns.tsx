@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
-import { FittedAmount } from './FittedAmount';
-
 import { formatYen } from '@/domain/formatYen';
 import { useCardContentWidth } from '@/hooks/useWindowLayout';
 import { createStylesHook, SPACE } from '@/theme';
+
+import { AppText } from './AppText';
+import { FittedAmount } from './FittedAmount';
 
 export interface Metric {
   title: string;

@@ -1,11 +1,12 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import type { ColorRole } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Inline } from './Layout';
-
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import type { ColorRole } from '@/theme';
 
 interface NoteProps {
   icon: IconName;
@@ -16,7 +17,7 @@ interface NoteProps {
 }
 
 /** One line of small text behind an icon. */
-export function Note({
+export const Note = memo(function Note({
   icon,
   text,
   color = 'secondaryText',
@@ -33,7 +34,7 @@ export function Note({
       </AppText>
     </Inline>
   );
-}
+});
 
 /** The reason why an input is refused. Screen readers announce it when it appears. */
 export function ErrorNote({ message }: { message: string | null }) {

@@ -9,9 +9,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { DoubleTapShield } from './DoubleTapShield';
-
 import { createStylesHook } from '@/theme';
+
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 interface OverlayProps {
   label: string;
@@ -45,7 +45,7 @@ export function Overlay({ label, progress, style, children, onDismiss }: Overlay
           />
         </Animated.View>
         {children}
-        <DoubleTapShield />
+        <DoubleTapGuard />
       </View>
     </Modal>
   );

@@ -1,9 +1,9 @@
-import { Button } from './Button';
-import { StateMessage } from './StateMessage';
-
 import type { PermissionStatus } from '@/hooks/usePermission';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useServices } from '@/services/ServicesContext';
+
+import { Button } from './Button';
+import { StateMessage } from './StateMessage';
 
 const ICONS = {
   scan: { asking: 'scanText', denied: 'cameraOff' },

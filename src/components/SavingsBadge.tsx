@@ -1,7 +1,7 @@
-import { Badge } from './Badge';
-
 import { formatYen } from '@/domain/formatYen';
 import { useTranslate } from '@/hooks/useTranslate';
+
+import { Badge } from './Badge';
 
 export function SavingsBadge({ savedYen }: { savedYen: number }) {
   const t = useTranslate();

@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScrollToFocusedInput } from '@/hooks/useScrollToFocusedInput';
+import { useIsShortWindow } from '@/hooks/useWindowLayout';
+import { createStylesHook, SIZE, SPACE } from '@/theme';
+
 import { ScreenFrame } from './ScreenFrame';
 import { ToastStack } from './ToastStack';
 import { TitleBar } from './TopBar';
-
-import { useIsShortWindow } from '@/hooks/useWindowLayout';
-import { createStylesHook, SIZE, SPACE } from '@/theme';
 
 interface ScreenProps {
   title: string;
@@ -21,6 +22,7 @@ interface ScreenProps {
 /** A screen with a back button, a title, scrolling content and toasts. */
 export function Screen({ title, footer, isFooterOnPage = false, children }: ScreenProps) {
   const styles = useStyles();
+  const { scrollViewRef, contentRef } = useScrollToFocusedInput();
   const gap = useIsShortWindow() ? SPACE.sm : SPACE.md;
   const bottomSpace = Math.max(useSafeAreaInsets().bottom, gap);
   const contentStyle = {
@@ -35,9 +37,16 @@ export function Screen({ title, footer, isFooterOnPage = false, children }: Scre
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.column, styles.content, contentStyle]}
+          ref={scrollViewRef}
+          contentContainerStyle={styles.content}
         >
-          {children}
+          <View
+            ref={contentRef}
+            collapsable={false}
+            style={[styles.column, styles.content, contentStyle]}
+          >
+            {children}
+          </View>
         </ScrollView>
         <ToastStack bottom={footer ? SPACE.sm : bottomSpace} />
       </View>

@@ -3,9 +3,9 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 
-import { DoubleTapShield } from './DoubleTapShield';
-
 import { createStylesHook, useAppTheme } from '@/theme';
+
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 function FocusedScreenExtras() {
   const { isDark } = useAppTheme();
@@ -14,7 +14,7 @@ function FocusedScreenExtras() {
   return (
     <>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <DoubleTapShield />
+      <DoubleTapGuard />
     </>
   );
 }

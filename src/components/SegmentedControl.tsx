@@ -1,8 +1,8 @@
 import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { AppText } from './AppText';
-
 import { createStylesHook, RADIUS, SIZE, SPACE } from '@/theme';
+
+import { AppText } from './AppText';
 
 export type Emphasis = 'low' | 'normal' | 'high';
 

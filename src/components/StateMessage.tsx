@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useTranslate } from '@/hooks/useTranslate';
+import { useIsShortWindow } from '@/hooks/useWindowLayout';
+import { SPACE, useAppTheme, type Tone } from '@/theme';
+
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Column } from './Layout';
-
-import { useTranslate } from '@/hooks/useTranslate';
-import { useIsShortWindow } from '@/hooks/useWindowLayout';
-import { SPACE, useAppTheme, type Tone } from '@/theme';
 
 interface StateMessageProps {
   icon: IconName;

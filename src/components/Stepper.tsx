@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
-import { Inline } from './Layout';
-
 import type { IntegerRange } from '@/domain/cart/refusals';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslate } from '@/hooks/useTranslate';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Inline } from './Layout';
 
 interface StepperProps {
   name: string;

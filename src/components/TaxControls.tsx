@@ -1,12 +1,13 @@
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
-
-import { Inline } from './Layout';
-import { SegmentedControl, type Emphasis } from './SegmentedControl';
 
 import { PRICE_BASES, type PriceBasis, type TaxRate } from '@/domain/cart/types';
 import type { TaxChoice } from '@/hooks/useTaxChoice';
 import { useTranslate } from '@/hooks/useTranslate';
 import { describeTaxRate } from '@/i18n/describe';
+
+import { Inline } from './Layout';
+import { SegmentedControl, type Emphasis } from './SegmentedControl';
 
 const MIN_WIDTH_FOR_RATE_NAMES = 375;
 
@@ -50,15 +51,15 @@ interface TaxControlsProps {
 }
 
 /** The rate and basis of the next item, on an entry screen. */
-export function TaxControls({ choice, basisEmphasis }: TaxControlsProps) {
+export const TaxControls = memo(function TaxControls({ choice, basisEmphasis }: TaxControlsProps) {
   const { width, fontScale } = useWindowDimensions();
-  const hasRoom = width / fontScale >= MIN_WIDTH_FOR_RATE_NAMES;
+  const isWideEnough = width / fontScale >= MIN_WIDTH_FOR_RATE_NAMES;
   return (
     <Inline style={styles.row}>
       <TaxRateControl
         options={choice.taxRateOptions}
         value={choice.taxRate}
-        showsRateNames={hasRoom && choice.taxRateOptions.length === 2}
+        showsRateNames={isWideEnough && choice.taxRateOptions.length === 2}
         onChange={choice.selectTaxRate}
         style={styles.rate}
       />
@@ -70,7 +71,7 @@ export function TaxControls({ choice, basisEmphasis }: TaxControlsProps) {
       />
     </Inline>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },

@@ -1,11 +1,5 @@
 import { useState } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
-
-import { AppText } from './AppText';
-import { fitFontSize } from './FittedAmount';
-import { Icon, type IconName } from './Icon';
-import { Column } from './Layout';
-import { ErrorNote } from './Note';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import type { Refusal } from '@/domain/cart/refusals';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -21,6 +15,12 @@ import {
   TEXT_VARIANTS,
   useAppTheme,
 } from '@/theme';
+
+import { AppText } from './AppText';
+import { fitFontSize } from './FittedAmount';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Layout';
+import { ErrorNote } from './Note';
 
 const LARGE_FONT_SIZE = { min: 20, max: 36 };
 
@@ -86,7 +86,10 @@ export function TextField({
           selectTextOnFocus={kind !== 'text'}
           autoComplete="off"
           placeholderTextColor={colors.secondaryText}
-          selectionColor={colors.accent}
+          // Android paints `selectionColor` opaquely behind the text; iOS uses it as a tint.
+          selectionColor={Platform.OS === 'android' ? colors.selection : colors.accent}
+          cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
           onFocus={() => changeFocus(true)}
           onBlur={() => changeFocus(false)}
           style={[styles.input, fontStyle, isLarge && styles.largeInput]}

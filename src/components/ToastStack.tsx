@@ -2,14 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { useContext } from 'react';
 import { Animated, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Control } from './Control';
-import { Icon } from './Icon';
-
 import { useFollowingNumber } from '@/hooks/useAnimatedNumber';
 import { ToastListContext, type Toast } from '@/hooks/useToasts';
 import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, DURATION_MS, RADIUS, SIZE, SPACE } from '@/theme';
+
+import { AppText } from './AppText';
+import { Control } from './Control';
+import { Icon } from './Icon';
 
 function ToastView({ toast }: { toast: Toast }) {
   const t = useTranslate();

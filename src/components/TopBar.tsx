@@ -1,13 +1,13 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
 
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
 import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, SIZE, SPACE } from '@/theme';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
 
 interface TopBarProps {
   left: ReactNode;
@@ -27,7 +27,7 @@ export function TopBar({ left, right, children }: TopBarProps) {
   );
 }
 
-export function TitleBar({ title }: { title: string }) {
+export const TitleBar = memo(function TitleBar({ title }: { title: string }) {
   const t = useTranslate();
   const { closeScreen } = useScreenNavigation();
   return (
@@ -41,7 +41,7 @@ export function TitleBar({ title }: { title: string }) {
       </AppText>
     </TopBar>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   bar: {

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
-import { useIntegerField } from './useIntegerField';
-import { useLeaveConfirmation } from './useLeaveConfirmation';
-import { useVibration } from './useVibration';
-
 import { BUDGET_RANGE, findRangeRefusal, PRICE_RANGE } from '@/domain/cart/refusals';
 import type { CartBudget } from '@/store/cartSlice';
 import { setBudget } from '@/store/cartThunks';
 import { useAppStore } from '@/store/hooks';
+
+import { useIntegerField } from './useIntegerField';
+import { useLeaveConfirmation } from './useLeaveConfirmation';
+import { useVibration } from './useVibration';
 
 export const BUDGET_KINDS = ['amount', 'certificate'] as const;
 const DEFAULT_CERTIFICATES = { faceValueYen: 1000, count: 1 };

@@ -1,13 +1,13 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { useCallback } from 'react';
 
-import { useToasts } from './useToasts';
-import { useTranslate } from './useTranslate';
-
 import type { Refusal } from '@/domain/cart/refusals';
 import { describeRefusal } from '@/i18n/describe';
 import { changeCart } from '@/store/cartThunks';
 import { useAppDispatch } from '@/store/hooks';
+
+import { useToasts } from './useToasts';
+import { useTranslate } from './useTranslate';
 
 /** Returns a function that tells the shopper why a change was refused. */
 export function useRefusalToast(): (refusal: Refusal) => void {

@@ -1,9 +1,5 @@
 import { useRef } from 'react';
 
-import { useToasts } from './useToasts';
-import { useTranslate } from './useTranslate';
-import { useVibration } from './useVibration';
-
 import { formatYen } from '@/domain/formatYen';
 import { getPaidAmount, type Purchase } from '@/domain/history/purchase';
 import type { AppThunk } from '@/store/createStore';
@@ -15,12 +11,16 @@ import {
 } from '@/store/historyThunks';
 import { useAppDispatch } from '@/store/hooks';
 
+import { useToasts } from './useToasts';
+import { useTranslate } from './useTranslate';
+import { useVibration } from './useVibration';
+
 /** Changes of recorded purchases. Each resolves to whether it was stored, and reports a failure. */
 export function useHistoryChanges() {
   const t = useTranslate();
   const dispatch = useAppDispatch();
   const vibrate = useVibration();
-  const { showToast, dismissToasts } = useToasts();
+  const { showToast, dismissUndoToasts } = useToasts();
   const isWriting = useRef(false);
 
   /** Ignores a second call while the first is being written. `onUndo` repeats a failed Undo. */
@@ -50,7 +50,7 @@ export function useHistoryChanges() {
   }
 
   async function deleteEveryPurchase() {
-    dismissToasts();
+    dismissUndoToasts();
     if (await writeChange(deleteAllHistory())) showToast({ message: t('history.deletedAll') });
   }
 

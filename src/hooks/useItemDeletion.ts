@@ -1,15 +1,15 @@
 import { useCallback } from 'react';
 
-import { useCartChange } from './useCartChange';
-import { useToasts } from './useToasts';
-import { useTranslate } from './useTranslate';
-import { useVibration } from './useVibration';
-
 import { calculateLineTotal } from '@/domain/cart/calculateLine';
 import { formatYen } from '@/domain/formatYen';
 import { cartActions } from '@/store/cartSlice';
 import { removeItem } from '@/store/cartThunks';
 import { useAppStore } from '@/store/hooks';
+
+import { useCartChange } from './useCartChange';
+import { useToasts } from './useToasts';
+import { useTranslate } from './useTranslate';
+import { useVibration } from './useVibration';
 
 /** Returns a function that deletes an item and offers Undo. */
 export function useItemDeletion(): (itemId: string) => void {

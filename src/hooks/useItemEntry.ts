@@ -1,7 +1,5 @@
 import { useState } from 'react';
 
-import { useVibration } from './useVibration';
-
 import { findCrossedThreshold } from '@/domain/cart/budget';
 import type { Refusal } from '@/domain/cart/refusals';
 import type { ItemFields, ItemSource } from '@/domain/cart/types';
@@ -9,9 +7,11 @@ import { addItem, editItem, removeItem } from '@/store/cartThunks';
 import { useAppSelector, useAppStore } from '@/store/hooks';
 import { selectBudgetStatus, selectItem } from '@/store/selectors';
 
+import { useVibration } from './useVibration';
+
 const THRESHOLD_VIBRATIONS = { warning: 'budgetWarning', over: 'budgetOver' } as const;
 
-/** Adds items from one entry screen, and keeps the last one at hand for a correction. */
+/** Adds items from one entry screen, and tracks the last one so that it can be edited or removed. */
 export function useItemEntry(source: ItemSource) {
   const store = useAppStore();
   const vibrate = useVibration();

@@ -1,17 +1,18 @@
 import { useState } from 'react';
 
-import { useItemDeletion } from './useItemDeletion';
-import { useLeaveConfirmation } from './useLeaveConfirmation';
-import { useVibration } from './useVibration';
-
 import { calculateLineTotal } from '@/domain/cart/calculateLine';
 import type { Refusal } from '@/domain/cart/refusals';
 import type { CartItem } from '@/domain/cart/types';
+import { getInitialQuantity } from '@/domain/input/discountDraft';
 import { createItemDraft, parseItemDraft, type ItemDraft } from '@/domain/input/itemDraft';
 import { getVisibleRefusal } from '@/domain/input/parseIntegerInput';
 import { editItem } from '@/store/cartThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectDiscountRules } from '@/store/selectors';
+
+import { useItemDeletion } from './useItemDeletion';
+import { useLeaveConfirmation } from './useLeaveConfirmation';
+import { useVibration } from './useVibration';
 
 export type ItemForm = ReturnType<typeof useItemForm>;
 
@@ -63,6 +64,11 @@ export function useItemForm(item: CartItem, opensCustomDiscount: boolean) {
     },
     /** Why the last Save failed. It is repeated above the button, since its field may be out of view. */
     saveRefusal,
+    /** The unit count of a multi-buy that the quantity does not reach. */
+    unmetUnitCount:
+      fields && fields.quantity < getInitialQuantity(fields.discount)
+        ? getInitialQuantity(fields.discount)
+        : null,
     lineTotalYen: fields && calculateLineTotal(fields, rules, 'included'),
     leaveConfirmation,
     updateDraft,

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
-import { useIsForeground } from './useIsForeground';
-
 import { getJapanDate } from '@/domain/cart/foodTaxRate';
 import { useServices } from '@/services/ServicesContext';
+
+import { useIsForeground } from './useIsForeground';
 
 const REFRESH_INTERVAL_MS = 1000;
 

@@ -1,8 +1,5 @@
 import { useCallback, useState } from 'react';
 
-import { useItemEntry } from './useItemEntry';
-import { useTaxChoice } from './useTaxChoice';
-
 import { createItemFields } from '@/domain/cart/createCart';
 import { findItemRefusal, type Refusal } from '@/domain/cart/refusals';
 import type { ItemDiscount } from '@/domain/cart/types';
@@ -14,6 +11,9 @@ import {
   type EntryKey,
 } from '@/domain/input/keypadEntry';
 import type { SpokenPrice } from '@/domain/speech/types';
+
+import { useItemEntry } from './useItemEntry';
+import { useTaxChoice } from './useTaxChoice';
 
 export type Keypad = ReturnType<typeof useKeypad>;
 

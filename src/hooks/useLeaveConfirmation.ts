@@ -5,24 +5,24 @@ import { useScreenNavigation } from './useScreenNavigation';
 
 export type LeaveConfirmation = ReturnType<typeof useLeaveConfirmation>;
 
-/** Holds back the back button, swipe back and Android back while a form has unsaved changes. */
+/** Intercepts the back button, swipe back and Android back while a form has unsaved changes. */
 export function useLeaveConfirmation(hasUnsavedChanges: boolean) {
   const navigation = useNavigation();
   const { closeScreen } = useScreenNavigation();
-  const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
   const isFinished = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
     if (isFinished.current) navigation.dispatch(data.action);
-    else setHeldAction(data.action);
+    else setPendingAction(data.action);
   });
 
   return {
-    isAsking: heldAction !== null,
-    keepEditing: () => setHeldAction(null),
+    isAsking: pendingAction !== null,
+    keepEditing: () => setPendingAction(null),
     discardChanges() {
-      setHeldAction(null);
-      if (heldAction !== null) navigation.dispatch(heldAction);
+      setPendingAction(null);
+      if (pendingAction !== null) navigation.dispatch(pendingAction);
     },
     /** Closes the screen without asking, after its changes were saved or became irrelevant. */
     finishEditing() {

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
-import { useCurrentMonth } from './useHistoryMonths';
-
 import { sumPaidAmounts } from '@/domain/history/purchase';
 import { loadMonths } from '@/store/historyThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+
+import { useCurrentMonth } from './useHistoryMonths';
 
 /** Returns what is left of the monthly budget, or null if nothing is left or it is not known. */
 export function useMonthRemainder(): number | null {

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import { useIsForeground } from './useIsForeground';
-
 import type { PermissionService } from '@/services/types';
+
+import { useIsForeground } from './useIsForeground';
 
 export type PermissionStatus = 'checking' | 'asking' | 'granted' | 'denied';
 

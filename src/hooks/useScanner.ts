@@ -1,5 +1,14 @@
 import { useState } from 'react';
 
+import { createItemFields } from '@/domain/cart/createCart';
+import type { ItemFields, PriceBasis } from '@/domain/cart/types';
+import { getInitialQuantity } from '@/domain/input/discountDraft';
+import { resolveScanCandidate } from '@/domain/input/resolveScanCandidate';
+import type { ScanCandidate } from '@/domain/priceTag/types';
+import { cartActions } from '@/store/cartSlice';
+import { useAppSelector } from '@/store/hooks';
+import { selectFoodTaxRate } from '@/store/selectors';
+
 import { useCaptureTrigger } from './useCaptureTrigger';
 import { useCartChange, useRefusalToast } from './useCartChange';
 import { useItemEntry } from './useItemEntry';
@@ -9,15 +18,6 @@ import { useTaxChoice } from './useTaxChoice';
 import { useToasts } from './useToasts';
 import { useTranslate } from './useTranslate';
 import { useVibration } from './useVibration';
-
-import { createItemFields } from '@/domain/cart/createCart';
-import type { ItemFields, PriceBasis } from '@/domain/cart/types';
-import { getInitialQuantity } from '@/domain/input/discountDraft';
-import { resolveScanCandidate } from '@/domain/input/resolveScanCandidate';
-import type { ScanCandidate } from '@/domain/priceTag/types';
-import { cartActions } from '@/store/cartSlice';
-import { useAppSelector } from '@/store/hooks';
-import { selectFoodTaxRate } from '@/store/selectors';
 
 export type Scanner = ReturnType<typeof useScanner>;
 

@@ -1,10 +1,10 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import { useIsForeground } from './useIsForeground';
-
 import { useServices } from '@/services/ServicesContext';
 import type { SpeechAvailability } from '@/services/types';
 import { useAppSelector } from '@/store/hooks';
+
+import { useIsForeground } from './useIsForeground';
 
 type PackRequestStatus = 'none' | 'requested' | 'failed';
 

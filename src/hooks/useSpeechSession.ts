@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { useIsForeground } from './useIsForeground';
-
 import { selectTranscript } from '@/domain/speech/selectTranscript';
 import { useServices } from '@/services/ServicesContext';
 import type { SpeechFailure, SpeechSession } from '@/services/types';
 import { useAppSelector } from '@/store/hooks';
+
+import { useIsForeground } from './useIsForeground';
 
 /** Runs one recognition session at a time and holds its editable transcript. */
 export function useSpeechSession() {

@@ -2,9 +2,9 @@ import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 
-import { useAnimatedNumber } from './useAnimatedNumber';
-
 import { DURATION_MS } from '@/theme';
+
+import { useAnimatedNumber } from './useAnimatedNumber';
 
 const ACTIVATION_DISTANCE = 12;
 const DELETE_DISTANCE = 96;

@@ -1,12 +1,12 @@
-import { useState } from 'react';
-
-import { useCartChange } from './useCartChange';
+import { useMemo, useState } from 'react';
 
 import { getDefaultTaxRate, listTaxRates } from '@/domain/cart/foodTaxRate';
 import type { PriceBasis, TaxRate } from '@/domain/cart/types';
 import { cartActions } from '@/store/cartSlice';
 import { useAppSelector } from '@/store/hooks';
 import { selectDisplayMode, selectFoodTaxRate } from '@/store/selectors';
+
+import { useCartChange } from './useCartChange';
 
 /** What a tag or a transcript states. Null fields are left to the shopper's choice. */
 interface StatedTax {
@@ -39,18 +39,33 @@ export function useTaxChoice(stated: StatedTax | null): TaxChoice {
   );
   const [basisOverrideKey, setBasisOverrideKey] = useState<string | undefined>();
 
+  // Another product can have the same key, so an override ends as soon as a different input appears.
+  if (
+    inputKey !== undefined &&
+    chosenRate?.inputKey !== undefined &&
+    chosenRate.inputKey !== inputKey
+  ) {
+    setChosenRate({ taxRate: chosenRate.taxRate });
+  }
+
   const statedRate = chosenRate?.inputKey === inputKey ? null : stated?.taxRate;
   const statedBasis = basisOverrideKey === inputKey ? null : stated?.basis;
   const taxRate = statedRate ?? chosenRate?.taxRate ?? defaultTaxRate;
 
-  return {
-    taxRate,
-    taxRateOptions: listTaxRates(foodTaxRate, [stated?.taxRate ?? taxRate, taxRate]),
-    basis: statedBasis ?? displayMode,
-    selectTaxRate: (selectedRate) => setChosenRate({ taxRate: selectedRate, inputKey }),
-    selectBasis(basis) {
-      setBasisOverrideKey(inputKey);
-      applyChange(cartActions.optionsChanged({ displayMode: basis }));
-    },
-  };
+  const basis = statedBasis ?? displayMode;
+  const offeredRate = stated?.taxRate ?? taxRate;
+
+  return useMemo(
+    () => ({
+      taxRate,
+      taxRateOptions: listTaxRates(foodTaxRate, [offeredRate, taxRate]),
+      basis,
+      selectTaxRate: (selectedRate) => setChosenRate({ taxRate: selectedRate, inputKey }),
+      selectBasis(selectedBasis) {
+        setBasisOverrideKey(inputKey);
+        applyChange(cartActions.optionsChanged({ displayMode: selectedBasis }));
+      },
+    }),
+    [taxRate, foodTaxRate, offeredRate, basis, inputKey, applyChange],
+  );
 }

@@ -3,7 +3,6 @@ import { createContext, useCallback, useContext, useMemo, useRef, useState } fro
 import { useServices } from '@/services/ServicesContext';
 
 const TOAST_DURATION_MS = 5000;
-const MAX_TOAST_COUNT = 3;
 
 interface ToastContent {
   message: string;
@@ -19,7 +18,7 @@ export interface Toast extends ToastContent {
 
 interface ToastActions {
   showToast(content: ToastContent): void;
-  dismissToasts(): void;
+  dismissUndoToasts(): void;
 }
 
 export const ToastListContext = createContext<readonly Toast[]>([]);
@@ -37,7 +36,7 @@ export function useToastState(): [readonly Toast[], ToastActions] {
       const dismiss = () => setToasts((current) => current.filter((toast) => toast.id !== id));
       setToasts((current) => {
         const keptToasts = current.filter((toast) => toast.onUndo || content.keepsMessages);
-        return [...keptToasts, { ...content, id, dismiss }].slice(-MAX_TOAST_COUNT);
+        return [...keptToasts, { ...content, id, dismiss }];
       });
       setTimeout(dismiss, TOAST_DURATION_MS);
       device.announceMessage(content.message);
@@ -45,7 +44,13 @@ export function useToastState(): [readonly Toast[], ToastActions] {
     [device],
   );
 
-  const actions = useMemo(() => ({ showToast, dismissToasts: () => setToasts([]) }), [showToast]);
+  const actions = useMemo(
+    () => ({
+      showToast,
+      dismissUndoToasts: () => setToasts((current) => current.filter((toast) => !toast.onUndo)),
+    }),
+    [showToast],
+  );
   return [toasts, actions];
 }
 

@@ -1,11 +1,5 @@
 import { useState } from 'react';
 
-import { useRefusalToast } from './useCartChange';
-import { useItemEntry } from './useItemEntry';
-import { useSpeechSession } from './useSpeechSession';
-import { useTaxChoice } from './useTaxChoice';
-import { useTranslate } from './useTranslate';
-
 import { createItemFields } from '@/domain/cart/createCart';
 import { findItemRefusal } from '@/domain/cart/refusals';
 import { parseSpokenPrice } from '@/domain/speech/parseSpokenPrice';
@@ -15,6 +9,12 @@ import type { MessageKey } from '@/i18n/translate';
 import type { SpeechFailure } from '@/services/types';
 import { useAppSelector } from '@/store/hooks';
 import { selectFoodTaxRate } from '@/store/selectors';
+
+import { useRefusalToast } from './useCartChange';
+import { useItemEntry } from './useItemEntry';
+import { useSpeechSession } from './useSpeechSession';
+import { useTaxChoice } from './useTaxChoice';
+import { useTranslate } from './useTranslate';
 
 const FAILURE_MESSAGE_KEYS: Record<SpeechFailure, MessageKey> = {
   noSpeech: 'voice.noPrice',

@@ -8,7 +8,7 @@ export function useCardContentWidth(): number {
   return Math.min(width, SIZE.maxContentWidth) - 4 * SPACE.lg - 2;
 }
 
-/** Whether the window is too short for the roomy layout, as on a 568-point or 667-point phone. */
+/** Whether the window needs the compact layout, as on a 568-point or 667-point phone. */
 export function useIsShortWindow(): boolean {
   return useWindowDimensions().height < 700;
 }

@@ -1,13 +1,13 @@
 // Turns domain values into the text that the shopper reads or hears.
 
-import type { Translate } from './translate';
-
 import type { BudgetStatus } from '@/domain/cart/budget';
 import { isInCartDiscount } from '@/domain/cart/calculateLine';
 import * as limits from '@/domain/cart/limits';
 import type { Refusal } from '@/domain/cart/refusals';
 import type { CartDiscount, ItemDiscount, PricedItem, TaxRate } from '@/domain/cart/types';
 import { formatYen } from '@/domain/formatYen';
+
+import type { Translate } from './translate';
 
 const LIMIT_VALUES = {
   maxPrice: formatYen(limits.MAX_PRICE_YEN),

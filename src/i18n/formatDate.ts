@@ -1,6 +1,6 @@
-import type { MessageKey, Translate } from './translate';
-
 import { splitMonth } from '@/domain/history/months';
+
+import type { MessageKey, Translate } from './translate';
 
 function getListEntry(t: Translate, listKey: MessageKey, index: number): string {
   return t(listKey).split(',')[index] ?? '';

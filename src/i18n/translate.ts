@@ -1,9 +1,9 @@
 import { I18n } from 'i18n-js';
 
+import type { Locale } from '@/domain/settings';
+
 import { englishMessages } from './locales/en';
 import { japaneseMessages, type Messages } from './locales/ja';
-
-import type { Locale } from '@/domain/settings';
 
 type PluralForms = { one: string; other: string };
 

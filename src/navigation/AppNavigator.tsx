@@ -1,8 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import type { Routes } from './routes';
-
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useTranslate } from '@/hooks/useTranslate';
 import { AboutScreen } from '@/screens/AboutScreen';
@@ -21,6 +19,8 @@ import { ScanScreen } from '@/screens/ScanScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { VoiceScreen } from '@/screens/VoiceScreen';
 import { useAppTheme } from '@/theme';
+
+import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
 

@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import {
   addFromCart,
   advanceTime,
@@ -231,4 +233,12 @@ describe('food rate question', () => {
     await addFromCart('5');
     expect(await getStoredItems()).toMatchObject([{ taxRate: rate }]);
   });
+});
+
+test('each of four quick deletions keeps its Undo', async () => {
+  await launchApp({
+    cart: createSampleCart([100, 200, 300, 400].map((priceYen) => ({ priceYen }))),
+  });
+  for (const index of [3, 2, 1, 0]) await deleteRow(index);
+  expect(screen.getAllByRole('button', { name: t('common.undo') })).toHaveLength(4);
 });

@@ -11,13 +11,13 @@ import { MenuDrawer } from '@/components/cart/MenuDrawer';
 import { useToasts } from '@/hooks/useToasts';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/store/hooks';
-import { selectHasAnythingToClear } from '@/store/selectors';
+import { selectHasCartContent } from '@/store/selectors';
 import { SPACE } from '@/theme';
 
 export function CartScreen() {
   const t = useTranslate();
   const { showToast } = useToasts();
-  const hasAnythingToClear = useAppSelector(selectHasAnythingToClear);
+  const hasCartContent = useAppSelector(selectHasCartContent);
   const [isTotalHidden, setIsTotalHidden] = useState(false);
   const [overlay, setOverlay] = useState<'menu' | 'clear' | null>(null);
   const closeOverlay = () => setOverlay(null);
@@ -31,7 +31,7 @@ export function CartScreen() {
       </View>
       <ActionBar
         onClear={() =>
-          hasAnythingToClear ? setOverlay('clear') : showToast({ message: t('cart.alreadyEmpty') })
+          hasCartContent ? setOverlay('clear') : showToast({ message: t('cart.alreadyEmpty') })
         }
       />
       {overlay === 'menu' && <MenuDrawer onClose={closeOverlay} />}

@@ -198,3 +198,9 @@ describe('deleting all history', () => {
     expect(await getStorageKeys()).toEqual(['cart']);
   });
 });
+
+test('recording into an unreadable month tells the shopper', async () => {
+  await launchApp({ cart: createCartWithTotal(500), rawStorage: { 'history.2027-01': '{' } });
+  await recordPurchase();
+  expectText(t('storage.monthReplaced'));
+});

@@ -195,3 +195,10 @@ describe('going back', () => {
     expect(getCartTotal()).toHaveTextContent('¥324');
   });
 });
+
+test('a multi-buy that the quantity does not reach names the quantity that it needs', async () => {
+  const discount = { type: 'multiBuy', unitCount: 3, priceYen: 158 };
+  await launchApp({ cart: createSampleCart([{ priceYen: 59, discount }]) });
+  await openRow(0);
+  expectText(t('discount.multiBuyUnmet', { count: 3 }));
+});

@@ -23,11 +23,14 @@ function ItemEditForm({
 }) {
   const t = useTranslate();
   const form = useItemForm(item, opensCustomDiscount);
-  const { draft, refusals, updateDraft } = form;
+  const { draft, refusals, unmetUnitCount, updateDraft } = form;
   const discountCard = (
     <DiscountCard
       draft={draft.discountDraft}
       refusal={refusals.discount}
+      warning={
+        unmetUnitCount === null ? null : t('discount.multiBuyUnmet', { count: unmetUnitCount })
+      }
       onChange={(discountDraft) => updateDraft({ discountDraft })}
     />
   );

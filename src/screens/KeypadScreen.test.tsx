@@ -129,3 +129,11 @@ describe('refusals', () => {
     expect(await getStoredItems()).toEqual([]);
   });
 });
+
+test('going back from the discount form keeps the entered price', async () => {
+  await launchKeypad();
+  await typeDigits('680');
+  await press(t('discount.title'));
+  await goBack();
+  expect(queryEntryAmount()).toHaveTextContent('¥680');
+});

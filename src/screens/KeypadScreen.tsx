@@ -1,4 +1,6 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { Screen } from '@/components/Screen';
 import { TaxControls } from '@/components/TaxControls';
@@ -16,6 +18,13 @@ export function KeypadScreen({ route }: ScreenProps<'Keypad'>) {
   const keypad = useKeypad(route.params?.spokenPrice);
   const [isChoosingDiscount, setIsChoosingDiscount] = useState(false);
 
+  // Stable callbacks keep the keys from rendering again with each digit.
+  const openDiscountForm = useLatestCallback(() => setIsChoosingDiscount(true));
+  const submitEntry = useLatestCallback(keypad.submitEntry);
+
+  // Going back from the discount form returns to the keys, with the price still entered.
+  usePreventRemove(isChoosingDiscount, () => setIsChoosingDiscount(false));
+
   function finishDiscount(discount: ItemDiscount | null) {
     keypad.selectDiscount(discount);
     setIsChoosingDiscount(false);
@@ -28,8 +37,8 @@ export function KeypadScreen({ route }: ScreenProps<'Keypad'>) {
         isQuantityActive={keypad.entry.activeField === 'quantity'}
         hasDiscount={keypad.discount !== null}
         onKey={keypad.pressKey}
-        onDiscount={() => setIsChoosingDiscount(true)}
-        onAdd={keypad.submitEntry}
+        onDiscount={openDiscountForm}
+        onAdd={submitEntry}
       />
     </>
   );

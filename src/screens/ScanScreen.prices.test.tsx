@@ -1,5 +1,3 @@
-import { createLine, SAMPLE_TAGS } from '../../dev/samples/tags';
-
 import {
   choose,
   chooseRate,
@@ -19,6 +17,8 @@ import {
   showTag,
   t,
 } from '@/testing';
+
+import { createLine, SAMPLE_TAGS } from '../../dev/samples/tags';
 
 const STICKER_CHIP = t('scan.applyDiscount', {
   discount: t('discount.percentBadge', { percent: 20 }),
@@ -188,4 +188,12 @@ describe('the last item', () => {
     await save();
     expect(getRunningTotal()).toHaveTextContent('¥1,200');
   });
+});
+
+test('a rate override does not return for a later tag with the same price', async () => {
+  await launchScan();
+  await showTag('decimalPair');
+  await chooseRate(10);
+  await showTag('unmarked', 3);
+  expect(await captureTag('decimalPair')).toMatchObject({ priceYen: 298, taxRate: 8 });
 });

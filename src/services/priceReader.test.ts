@@ -1,6 +1,6 @@
-import { createPriceReader } from './priceReader';
-
 import { createFrame, createStackedLines } from '@/domain/priceTag/testing/tags';
+
+import { createPriceReader } from './priceReader';
 
 const createTagFrame = (...texts) => createFrame(createStackedLines(...texts));
 

@@ -1,5 +1,3 @@
-import type { Clock } from './types';
-
 import { parsePriceTag } from '@/domain/priceTag/parsePriceTag';
 import {
   INITIAL_TRACKING_STATE,
@@ -8,6 +6,8 @@ import {
   type TrackingState,
 } from '@/domain/priceTag/trackCandidate';
 import type { ScanCandidate, TextFrame } from '@/domain/priceTag/types';
+
+import type { Clock } from './types';
 
 /** Drops the candidate when frames stop arriving, for example after a recognizer failure. */
 const CANDIDATE_TIMEOUT_MS = 1500;

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
+import { createSlice, current, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
 
 import { createEmptyCart, createNextCart } from '@/domain/cart/createCart';
 import type { Cart, CartItem, Coupon, ItemFields, PriceBasis } from '@/domain/cart/types';
@@ -21,6 +21,11 @@ function isTimestampedAction(
   return typeof action.updatedAt === 'string';
 }
 
+/** Returns the items as a plain array. Iterating the draft would create a proxy for each item. */
+function getItems(cartDraft: Cart): CartItem[] {
+  return current(cartDraft).items;
+}
+
 /** Dispatch these actions through `changeCart`, which enforces the limits. */
 export const cartSlice = createSlice({
   name: 'cart',
@@ -29,18 +34,22 @@ export const cartSlice = createSlice({
     cartLoaded: (_cart, action: PayloadAction<Cart>) => action.payload,
     cartEmptied: (cart, action: PayloadAction<PriceBasis>) => createNextCart(cart, action.payload),
     itemAdded(cart, action: PayloadAction<CartItem>) {
-      cart.items.unshift(action.payload);
+      cart.items = [action.payload, ...getItems(cart)];
     },
     itemEdited(cart, action: PayloadAction<{ itemId: string; changes: Partial<ItemFields> }>) {
-      const item = cart.items.find(({ id }) => id === action.payload.itemId);
-      if (item) Object.assign(item, action.payload.changes);
+      const { itemId, changes } = action.payload;
+      cart.items = getItems(cart).map((item) =>
+        item.id === itemId ? { ...item, ...changes } : item,
+      );
     },
     itemRemoved(cart, action: PayloadAction<string>) {
-      cart.items = cart.items.filter(({ id }) => id !== action.payload);
+      cart.items = getItems(cart).filter(({ id }) => id !== action.payload);
     },
     itemRestored(cart, { payload: { item, olderItemCount } }: PayloadAction<RemovedItem>) {
-      if (cart.items.some(({ id }) => id === item.id)) return;
-      cart.items.splice(Math.max(0, cart.items.length - olderItemCount), 0, item);
+      const items = getItems(cart);
+      if (items.some(({ id }) => id === item.id)) return;
+      const index = Math.max(0, items.length - olderItemCount);
+      cart.items = [...items.slice(0, index), item, ...items.slice(index)];
     },
     couponAdded(cart, action: PayloadAction<Coupon>) {
       cart.coupons.push(action.payload);

@@ -1,3 +1,5 @@
+import { createAmountDiscount, createFields } from '@/domain/testing/carts';
+
 import { cartActions } from './cartSlice';
 import {
   addCoupon,
@@ -11,8 +13,6 @@ import {
 import { selectDiscountRules, selectMaxAffordablePrices, selectTotals } from './selectors';
 import { setDefaultBasis, setFoodTaxRate } from './settingsThunks';
 import { setUpStorageTests, startTestApp } from './testing/testApp';
-
-import { createAmountDiscount, createFields } from '@/domain/testing/carts';
 
 setUpStorageTests();
 
@@ -96,7 +96,7 @@ describe('limits', () => {
     app.dispatch(change);
     await app.restart();
     expect(app.listPrices()).toEqual([100]);
-    expect(app.getState().storageStatus.loadProblem).toBeNull();
+    expect(app.getState().storageStatus.loadProblems).toEqual({});
   });
 });
 

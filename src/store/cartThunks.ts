@@ -1,12 +1,12 @@
 import { nanoid, type UnknownAction } from '@reduxjs/toolkit';
 
-import { cartActions, cartSlice, type CartBudget, type RemovedItem } from './cartSlice';
-import type { AppThunk } from './createStore';
-import { settingsChanged } from './settingsSlice';
-
 import { findCartRefusal, type Refusal } from '@/domain/cart/refusals';
 import type { CartItem, Coupon, ItemFields, ItemSource } from '@/domain/cart/types';
 import { acceptValue, refuseValue, type Parsed } from '@/domain/input/parseIntegerInput';
+
+import { cartActions, cartSlice, type CartBudget, type RemovedItem } from './cartSlice';
+import type { AppThunk } from './createStore';
+import { settingsChanged } from './settingsSlice';
 
 /** Dispatches a cart action, unless the resulting cart would break a limit. */
 export function changeCart(action: UnknownAction): AppThunk<Refusal | null> {

@@ -1,3 +1,5 @@
+import { createFields } from '@/domain/testing/carts';
+
 import { addItem, setBudget } from './cartThunks';
 import { checkOutCart, deleteAllHistory, deletePurchase } from './historyThunks';
 import { createReadFault, createSingleWriteFault, createWriteFault } from './testing/faultyStorage';
@@ -8,8 +10,6 @@ import {
   setUpStorageTests,
   startTestApp,
 } from './testing/testApp';
-
-import { createFields } from '@/domain/testing/carts';
 
 setUpStorageTests();
 

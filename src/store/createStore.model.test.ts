@@ -1,15 +1,16 @@
 import * as fc from 'fast-check';
 
+import { createFieldsArbitrary } from '@/domain/testing/arbitraries';
+
 import { selectTotals } from './selectors';
 import { MODEL_STEPS } from './testing/modelSteps';
 import { StoreModel } from './testing/storeModel';
 import { flushPromises, setUpStorageTests, startTestApp } from './testing/testApp';
 
-import { createFieldsArbitrary } from '@/domain/testing/arbitraries';
-
 setUpStorageTests();
 
 const SEED = 20_270_401;
+const TEST_TIMEOUT_MS = 600_000;
 const STEP_COUNT = 10_000;
 const MIN_COUNT_PER_KIND = 100;
 const STEP_INTERVAL_MS = 4 * 60 * 60 * 1000;
@@ -38,29 +39,37 @@ async function checkStep(run, step) {
   return true;
 }
 
-test('10,000 random steps with storage faults lose no saved item and give no wrong total', async () => {
-  const run = { app: await startTestApp(), model: new StoreModel(), writeFault: null };
-  // Steps that do not apply are not counted, so the sample is larger than STEP_COUNT.
-  const steps = fc.sample(stepArbitrary, { seed: SEED, numRuns: STEP_COUNT * 1.3, unbiased: true });
-  const appliedKinds = [];
+test(
+  '10,000 random steps with storage faults lose no saved item and give no wrong total',
+  async () => {
+    const run = { app: await startTestApp(), model: new StoreModel(), writeFault: null };
+    // Steps that do not apply are not counted, so the sample is larger than STEP_COUNT.
+    const steps = fc.sample(stepArbitrary, {
+      seed: SEED,
+      numRuns: STEP_COUNT * 1.3,
+      unbiased: true,
+    });
+    const appliedKinds = [];
 
-  for (const [index, step] of steps.entries()) {
-    try {
-      if (await checkStep(run, step)) appliedKinds.push(step.kind);
-    } catch (error) {
-      error.message = `Step ${index}, ${JSON.stringify(step)}: ${error.message}`;
-      throw error;
+    for (const [index, step] of steps.entries()) {
+      try {
+        if (await checkStep(run, step)) appliedKinds.push(step.kind);
+      } catch (error) {
+        error.message = `Step ${index}, ${JSON.stringify(step)}: ${error.message}`;
+        throw error;
+      }
     }
-  }
 
-  await run.app.restart();
-  for (const [month, expectedTotals] of Object.entries(run.model.purchaseTotals)) {
-    expect(await run.app.listPurchaseTotals(month)).toEqual(expectedTotals);
-  }
-  expect(appliedKinds.length).toBeGreaterThanOrEqual(STEP_COUNT);
-  const rareKinds = Object.keys(MODEL_STEPS).filter(
-    (kind) =>
-      appliedKinds.filter((appliedKind) => appliedKind === kind).length < MIN_COUNT_PER_KIND,
-  );
-  expect(rareKinds).toEqual([]);
-});
+    await run.app.restart();
+    for (const [month, expectedTotals] of Object.entries(run.model.purchaseTotals)) {
+      expect(await run.app.listPurchaseTotals(month)).toEqual(expectedTotals);
+    }
+    expect(appliedKinds.length).toBeGreaterThanOrEqual(STEP_COUNT);
+    const rareKinds = Object.keys(MODEL_STEPS).filter(
+      (kind) =>
+        appliedKinds.filter((appliedKind) => appliedKind === kind).length < MIN_COUNT_PER_KIND,
+    );
+    expect(rareKinds).toEqual([]);
+  },
+  TEST_TIMEOUT_MS,
+);

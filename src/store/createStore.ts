@@ -5,15 +5,15 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 
+import { createDefaultSettings } from '@/domain/settings';
+import type { Clock, Services } from '@/services/types';
+
 import { cartSlice } from './cartSlice';
 import { historySlice } from './historySlice';
 import { createHistoryRepository, type HistoryRepository } from './persistence/historyRepository';
 import { startPersistence } from './persistence/startPersistence';
 import { settingsSlice } from './settingsSlice';
 import { storageStatusSlice } from './storageStatusSlice';
-
-import { createDefaultSettings } from '@/domain/settings';
-import type { Clock, Services } from '@/services/types';
 
 const rootReducer = combineSlices(cartSlice, settingsSlice, historySlice, storageStatusSlice);
 

@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { LoadProblem } from './storageStatusSlice';
-
 import type { Purchase } from '@/domain/history/purchase';
+
+import type { LoadProblem } from './storageStatusSlice';
 
 export interface MonthRecord {
   purchases: Purchase[];

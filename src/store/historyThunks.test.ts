@@ -1,3 +1,7 @@
+import { addMonths } from '@/domain/history/months';
+import { createPurchase } from '@/domain/history/purchase';
+import { createCart, createFields } from '@/domain/testing/carts';
+
 import {
   deleteAllHistory,
   deletePurchase,
@@ -15,10 +19,6 @@ import {
   writeEntries,
 } from './testing/faultyStorage';
 import { MONTH, runRetries, setUpStorageTests, startTestApp } from './testing/testApp';
-
-import { addMonths } from '@/domain/history/months';
-import { createPurchase } from '@/domain/history/purchase';
-import { createCart, createFields } from '@/domain/testing/carts';
 
 setUpStorageTests();
 

@@ -1,3 +1,11 @@
+import { getLocalDateTime, getMonth } from '@/domain/history/months';
+import {
+  createPurchase,
+  derivePurchaseId,
+  upsertPurchase,
+  type Purchase,
+} from '@/domain/history/purchase';
+
 import { cartActions } from './cartSlice';
 import { changeCart } from './cartThunks';
 import type { AppThunk } from './createStore';
@@ -9,14 +17,7 @@ import {
   type MonthRecord,
 } from './historySlice';
 import { MonthFullError, type HistoryRepository } from './persistence/historyRepository';
-
-import { getLocalDateTime, getMonth } from '@/domain/history/months';
-import {
-  createPurchase,
-  derivePurchaseId,
-  upsertPurchase,
-  type Purchase,
-} from '@/domain/history/purchase';
+import { unreadableMonthReplaced } from './storageStatusSlice';
 
 export type HistoryWriteResult = 'saved' | 'failed' | 'monthFull';
 
@@ -65,7 +66,8 @@ function updateMonthOf(
   return async (dispatch, _getState, { history }) => {
     const month = getMonth(purchase.localDateTime);
     try {
-      const purchases = await history.updateMonth(month, update);
+      const { purchases, wasUnreadable } = await history.updateMonth(month, update);
+      if (wasUnreadable) dispatch(unreadableMonthReplaced());
       dispatch(monthWritten({ month, purchases }));
       return 'saved';
     } catch (error) {

@@ -1,7 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { RootState } from './createStore';
-
 import { createBudgetStatus } from '@/domain/cart/budget';
 import {
   calculateAdjustments,
@@ -12,6 +10,8 @@ import { calculateMaxAffordablePrice } from '@/domain/cart/calculateMaxAffordabl
 import { calculateTotals } from '@/domain/cart/calculateTotals';
 import { listTaxRates } from '@/domain/cart/foodTaxRate';
 import type { DiscountRules } from '@/domain/cart/types';
+
+import type { RootState } from './createStore';
 
 export const selectCart = (state: RootState) => state.cart;
 export const selectItems = (state: RootState) => state.cart.items;
@@ -56,5 +56,5 @@ export const selectMaxAffordablePrices = createSelector(
     })),
 );
 
-export const selectHasAnythingToClear = ({ cart }: RootState) =>
+export const selectHasCartContent = ({ cart }: RootState) =>
   cart.items.length > 0 || cart.coupons.length > 0 || cart.cartDiscount !== null;

@@ -1,10 +1,10 @@
+import { findLatestFoodRateChange, getJapanDate } from '@/domain/cart/foodTaxRate';
+import type { FoodTaxRate, PriceBasis } from '@/domain/cart/types';
+
 import { cartActions } from './cartSlice';
 import { changeCart } from './cartThunks';
 import type { AppThunk } from './createStore';
 import { settingsChanged } from './settingsSlice';
-
-import { findLatestFoodRateChange, getJapanDate } from '@/domain/cart/foodTaxRate';
-import type { FoodTaxRate, PriceBasis } from '@/domain/cart/types';
 
 export function setDefaultBasis(defaultBasis: PriceBasis): AppThunk {
   return (dispatch) => {

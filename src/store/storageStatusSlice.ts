@@ -5,12 +5,15 @@ export type LoadProblem = 'unreadable' | 'readFailed';
 export type StateKey = 'cart' | 'settings';
 
 interface StorageStatus {
-  loadProblem: { key: StateKey; problem: LoadProblem } | null;
+  loadProblems: Partial<Record<StateKey, LoadProblem>>;
+  /** How many unreadable months of history have been backed up and started anew. */
+  replacedMonthCount: number;
   hasWriteFailed: Record<StateKey, boolean>;
 }
 
 const initialState: StorageStatus = {
-  loadProblem: null,
+  loadProblems: {},
+  replacedMonthCount: 0,
   hasWriteFailed: { cart: false, settings: false },
 };
 
@@ -19,7 +22,10 @@ export const storageStatusSlice = createSlice({
   initialState,
   reducers: {
     loadProblemFound(status, action: PayloadAction<{ key: StateKey; problem: LoadProblem }>) {
-      status.loadProblem = action.payload;
+      status.loadProblems[action.payload.key] = action.payload.problem;
+    },
+    unreadableMonthReplaced(status) {
+      status.replacedMonthCount += 1;
     },
     writeSettled(status, action: PayloadAction<{ key: StateKey; hasFailed: boolean }>) {
       status.hasWriteFailed[action.payload.key] = action.payload.hasFailed;
@@ -27,4 +33,5 @@ export const storageStatusSlice = createSlice({
   },
 });
 
-export const { loadProblemFound, writeSettled } = storageStatusSlice.actions;
+export const { loadProblemFound, unreadableMonthReplaced, writeSettled } =
+  storageStatusSlice.actions;

@@ -3,16 +3,16 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { TRANSLATORS } from '@/i18n/translate';
+
 import { FRAME_INTERVAL_MS } from '../../dev/fakes/createFakeCameraPreview';
 import { SAMPLE_TAGS } from '../../dev/samples/tags';
 
 import { advanceTime, app, changeDevice, launchApp, runAction } from './harness';
 
-import { TRANSLATORS } from '@/i18n/translate';
-
 export const t = TRANSLATORS.en;
 
-const SHIELD_DURATION_MS = 300;
+const GUARD_DURATION_MS = 300;
 
 /** Returns the topmost match, which is the one in a dialog or the menu while that is open. */
 export function getControl(name: string | RegExp, role = 'button') {
@@ -57,9 +57,8 @@ export function expectHeading(name: string) {
   expect(getControl(name, 'heading')).toBeOnTheScreen();
 }
 
-export async function waitUntilInteractive() {
-  if (screen.queryAllByTestId('double-tap-shield').length > 0)
-    await advanceTime(SHIELD_DURATION_MS);
+async function waitUntilInteractive() {
+  if (screen.queryAllByTestId('double-tap-guard').length > 0) await advanceTime(GUARD_DURATION_MS);
 }
 
 export async function pressElement(element) {

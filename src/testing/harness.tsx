@@ -5,12 +5,12 @@ import { act, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { AppState } from 'react-native';
 
+import { App } from '@/App';
+import type { Services } from '@/services/types';
+
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createSimulator, type Simulator, type SimulatorSettings } from '../../dev/fakes/simulator';
 import { serializeStoredData, type StoredData } from '../../dev/samples/storedData';
-
-import { App } from '@/App';
-import type { Services } from '@/services/types';
 
 const FIXED_DATE = '2027-01-10T12:00:00+09:00';
 

@@ -1,6 +1,6 @@
-import { createSampleCart, createSampleItems } from '../../dev/samples/storedData';
-
 import type { Cart } from '@/domain/cart/types';
+
+import { createSampleCart, createSampleItems } from '../../dev/samples/storedData';
 
 export { createSampleCart };
 

@@ -4,7 +4,7 @@ const SURFACES = ['page', 'card', 'bar', 'inset'];
 
 /** Each text colour, and the backgrounds that the components draw it on. */
 const BACKGROUNDS_BY_TEXT_ROLE = {
-  text: SURFACES,
+  text: [...SURFACES, 'border', 'selection'],
   secondaryText: [...SURFACES, 'accentTint'],
   accent: SURFACES,
   danger: SURFACES,

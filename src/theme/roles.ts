@@ -15,6 +15,7 @@ const LIGHT_COLORS = {
   onAccent: white,
   accentTint: green[100],
   chartBar: green[200],
+  selection: green[200],
   /** For large text and bars only; small text uses `warningText`. */
   warning: orange[600],
   warningText: orange[800],
@@ -59,6 +60,7 @@ export const DARK_THEME: Theme = {
     onAccent: green[950],
     accentTint: green[900],
     chartBar: green[800],
+    selection: green[800],
     warning: orange[400],
     warningText: orange[400],
     warningTint: orange[950],

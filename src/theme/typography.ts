@@ -30,7 +30,6 @@ export const TEXT_VARIANTS = {
   input: createTextStyle(17, 25, '400'),
   button: createTextStyle(16, 22, '700'),
   title: createTextStyle(17, 25, '700'),
-  headline: createTextStyle(24, 34, '700'),
   smallAmount: createAmountStyle(15),
   amount: createAmountStyle(17),
   largeAmount: createAmountStyle(24),

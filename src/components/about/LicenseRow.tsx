@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SPACE } from '@/theme';
+
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { RowControl } from '../RowControl';
-
-import { SPACE } from '@/theme';
 
 interface LicenseRowProps {
   /** The packages that share `text`. */

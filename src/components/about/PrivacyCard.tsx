@@ -1,13 +1,13 @@
 import { Platform } from 'react-native';
 
+import { useTranslate } from '@/hooks/useTranslate';
+import type { MessageKey } from '@/i18n/translate';
+
 import { AppText } from '../AppText';
 import { Card, CardHeading } from '../Card';
 import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
 import { Inline } from '../Layout';
-
-import { useTranslate } from '@/hooks/useTranslate';
-import type { MessageKey } from '@/i18n/translate';
 
 const STATEMENTS: { icon: IconName; key: MessageKey }[] = [
   { icon: 'cameraOff', key: 'about.noImages' },

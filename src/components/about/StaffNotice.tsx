@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
+import { TRANSLATORS } from '@/i18n/translate';
+import { createStylesHook } from '@/theme';
+
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Inline } from '../Layout';
-
-import { TRANSLATORS } from '@/i18n/translate';
-import { createStylesHook } from '@/theme';
 
 /** The notice for store staff, in both languages whatever the setting. `scale` 1 fills a phone. */
 export function StaffNotice({ scale }: { scale: number }) {

@@ -1,12 +1,12 @@
-import { Card } from '../Card';
-import { Chip, ChipGroup } from '../Chip';
-import { TextField } from '../TextField';
-
 import { formatYen } from '@/domain/formatYen';
 import type { BudgetForm } from '@/hooks/useBudgetForm';
 import { useMonthRemainder } from '@/hooks/useMonthRemainder';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/store/hooks';
+
+import { Card } from '../Card';
+import { Chip, ChipGroup } from '../Chip';
+import { TextField } from '../TextField';
 
 export function BudgetAmountFields({ form: { amount, saveBudget } }: { form: BudgetForm }) {
   const t = useTranslate();

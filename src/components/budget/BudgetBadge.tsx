@@ -1,7 +1,7 @@
-import { Badge } from '../Badge';
-
 import type { BudgetState } from '@/domain/cart/budget';
 import { useTranslate } from '@/hooks/useTranslate';
+
+import { Badge } from '../Badge';
 
 /** Pairs the warning and over-budget colours with an icon and a label. */
 export function BudgetBadge({ state }: { state: BudgetState }) {

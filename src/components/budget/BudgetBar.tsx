@@ -1,11 +1,11 @@
 import { Animated, View } from 'react-native';
 
-import { BUDGET_COLORS } from './budgetColors';
-
 import type { BudgetStatus } from '@/domain/cart/budget';
 import { useFollowingNumber } from '@/hooks/useAnimatedNumber';
 import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, DURATION_MS, RADIUS, useAppTheme } from '@/theme';
+
+import { BUDGET_COLORS } from './budgetColors';
 
 /** The share of the budget that is used, with a mark at 80%. */
 export function BudgetBar({ status: { totalYen, budgetYen, state } }: { status: BudgetStatus }) {

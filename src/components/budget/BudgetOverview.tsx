@@ -1,5 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
+import type { BudgetStatus } from '@/domain/cart/budget';
+import { formatYen } from '@/domain/formatYen';
+import { useTranslate } from '@/hooks/useTranslate';
+import { useCardContentWidth, useIsShortWindow } from '@/hooks/useWindowLayout';
+import { describeRemainder } from '@/i18n/describe';
+import { SPACE } from '@/theme';
+
 import { AppText } from '../AppText';
 import { Control } from '../Control';
 import { FittedAmount } from '../FittedAmount';
@@ -11,13 +18,6 @@ import { BudgetBadge } from './BudgetBadge';
 import { BudgetBar } from './BudgetBar';
 import { Remainder } from './Remainder';
 import { BUDGET_COLORS } from './budgetColors';
-
-import type { BudgetStatus } from '@/domain/cart/budget';
-import { formatYen } from '@/domain/formatYen';
-import { useTranslate } from '@/hooks/useTranslate';
-import { useCardContentWidth, useIsShortWindow } from '@/hooks/useWindowLayout';
-import { describeRemainder } from '@/i18n/describe';
-import { SPACE } from '@/theme';
 
 interface BudgetOverviewProps {
   title: string;

@@ -1,3 +1,9 @@
+import { CERTIFICATE_COUNT_RANGE } from '@/domain/cart/refusals';
+import { formatYen } from '@/domain/formatYen';
+import type { BudgetForm } from '@/hooks/useBudgetForm';
+import { useTranslate } from '@/hooks/useTranslate';
+import { describeRefusal } from '@/i18n/describe';
+
 import { AppText } from '../AppText';
 import { Card, Divider } from '../Card';
 import { Chip, ChipGroup } from '../Chip';
@@ -5,12 +11,6 @@ import { Spread } from '../Layout';
 import { ErrorNote } from '../Note';
 import { Stepper } from '../Stepper';
 import { TextField } from '../TextField';
-
-import { CERTIFICATE_COUNT_RANGE } from '@/domain/cart/refusals';
-import { formatYen } from '@/domain/formatYen';
-import type { BudgetForm } from '@/hooks/useBudgetForm';
-import { useTranslate } from '@/hooks/useTranslate';
-import { describeRefusal } from '@/i18n/describe';
 
 const COMMON_FACE_VALUES_YEN = [500, 1000, 5000];
 

@@ -1,9 +1,9 @@
-import { AppText } from '../AppText';
-
 import type { BudgetStatus } from '@/domain/cart/budget';
 import { useTranslate } from '@/hooks/useTranslate';
 import { describeRemainder } from '@/i18n/describe';
 import { TEXT_VARIANTS } from '@/theme';
+
+import { AppText } from '../AppText';
 
 const AMOUNT_PATTERN = /(¥[\d,]+)/;
 

@@ -1,4 +1,12 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+
+import { formatYen } from '@/domain/formatYen';
+import { useTranslate } from '@/hooks/useTranslate';
+import { useIsShortWindow } from '@/hooks/useWindowLayout';
+import { useAppSelector } from '@/store/hooks';
+import { selectBudgetStatus } from '@/store/selectors';
+import { SPACE } from '@/theme';
 
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -8,13 +16,6 @@ import { BudgetBadge } from './BudgetBadge';
 import { BudgetBar } from './BudgetBar';
 import { Remainder } from './Remainder';
 import { BUDGET_COLORS } from './budgetColors';
-
-import { formatYen } from '@/domain/formatYen';
-import { useTranslate } from '@/hooks/useTranslate';
-import { useIsShortWindow } from '@/hooks/useWindowLayout';
-import { useAppSelector } from '@/store/hooks';
-import { selectBudgetStatus } from '@/store/selectors';
-import { SPACE } from '@/theme';
 
 /** The cart's total in its budget colour, with the state's badge. */
 export function TotalFigure() {
@@ -35,7 +36,7 @@ export function TotalFigure() {
 }
 
 /** The compact summary card that heads the entry screens. */
-export function RunningTotal() {
+export const RunningTotal = memo(function RunningTotal() {
   const t = useTranslate();
   const status = useAppSelector(selectBudgetStatus);
   const isShortWindow = useIsShortWindow();
@@ -53,7 +54,7 @@ export function RunningTotal() {
       <BudgetBar status={status} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACE.md, gap: SPACE.xs },

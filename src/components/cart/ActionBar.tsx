@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '../AppText';
-import { Control } from '../Control';
-import { Icon, type IconName } from '../Icon';
-
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
 import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, RADIUS, SPACE } from '@/theme';
+
+import { AppText } from '../AppText';
+import { Control } from '../Control';
+import { Icon, type IconName } from '../Icon';
 
 /** How far the centre button rises over the list. */
 export const ACTION_BAR_OVERHANG = 24;

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../AppText';
-
-import { SummaryStrip } from './SummaryStrip';
-
 import { MAX_ITEM_COUNT } from '@/domain/cart/limits';
 import { formatYen } from '@/domain/formatYen';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/store/hooks';
 import { selectDisplayMode, selectMaxAffordablePrices } from '@/store/selectors';
+
+import { AppText } from '../AppText';
+
+import { SummaryStrip } from './SummaryStrip';
 
 /** The highest tag price of one more item that still fits the budget, at each rate. */
 export function AffordablePrices() {

@@ -1,12 +1,6 @@
-import { useCallback, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { FlatList, View, type ListRenderItemInfo } from 'react-native';
-
-import { ACTION_BAR_OVERHANG } from './ActionBar';
-import { CartListFooter } from './CartListFooter';
-import { CartListHeader } from './CartListHeader';
-import { CartRow } from './CartRow';
-import { EmptyCart } from './EmptyCart';
-import { NewRowHighlight } from './NewRowHighlight';
 
 import type { CartItem } from '@/domain/cart/types';
 import { useItemDeletion } from '@/hooks/useItemDeletion';
@@ -15,16 +9,25 @@ import { useAppSelector } from '@/store/hooks';
 import { selectDiscountRules, selectDisplayMode, selectItems } from '@/store/selectors';
 import { createStylesHook, RADIUS, SIZE, SPACE } from '@/theme';
 
+import { ACTION_BAR_OVERHANG } from './ActionBar';
+import { CartListFooter } from './CartListFooter';
+import { CartListHeader } from './CartListHeader';
+import { CartRow } from './CartRow';
+import { EmptyCart } from './EmptyCart';
+import { NewRowHighlight } from './NewRowHighlight';
+
 /** The scroll offset at which the summary card's total has left the screen. */
 const TOTAL_HIDDEN_OFFSET = 100;
 
-export function CartList({
-  onTotalHiddenChange,
-}: {
+interface CartListProps {
   onTotalHiddenChange(isHidden: boolean): void;
-}) {
+}
+
+const ItemList = memo(function ItemList({
+  items,
+  onTotalHiddenChange,
+}: CartListProps & { items: CartItem[] }) {
   const styles = useStyles();
-  const items = useAppSelector(selectItems);
   const rules = useAppSelector(selectDiscountRules);
   const displayMode = useAppSelector(selectDisplayMode);
   const { openScreen } = useScreenNavigation();
@@ -75,6 +78,13 @@ export function CartList({
       contentContainerStyle={styles.content}
     />
   );
+});
+
+/** While an entry screen covers the list, its rows render after that screen has responded. */
+export function CartList(props: CartListProps) {
+  const items = useAppSelector(selectItems);
+  const deferredItems = useDeferredValue(items);
+  return <ItemList items={useIsFocused() ? items : deferredItems} {...props} />;
 }
 
 const useStyles = createStylesHook((colors) => ({

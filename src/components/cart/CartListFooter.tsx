@@ -1,43 +1,51 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AdjustmentNotes } from '../AdjustmentNotes';
-import { RowCard } from '../Card';
-import { LinkRow } from '../FormRows';
-import { Column } from '../Layout';
-
 import { formatYen } from '@/domain/formatYen';
 import { sumBy } from '@/domain/sumBy';
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
 import { useTranslate } from '@/hooks/useTranslate';
 import { describeCartDiscount, joinDetails } from '@/i18n/describe';
 import { useAppSelector } from '@/store/hooks';
-import { selectAdjustments, selectCart } from '@/store/selectors';
+import { selectAdjustments, selectHasCartContent } from '@/store/selectors';
 import { SPACE } from '@/theme';
 
-export const CartListFooter = memo(function CartListFooter() {
+import { AdjustmentNotes } from '../AdjustmentNotes';
+import { RowCard } from '../Card';
+import { LinkRow } from '../FormRows';
+import { Column } from '../Layout';
+
+const DiscountsLink = memo(function DiscountsLink() {
   const t = useTranslate();
   const { openScreen } = useScreenNavigation();
-  const { items, cartDiscount, coupons } = useAppSelector(selectCart);
-  const adjustments = useAppSelector(selectAdjustments);
-  const discountSummary = joinDetails(t, [
+  const cartDiscount = useAppSelector((state) => state.cart.cartDiscount);
+  const couponYen = useAppSelector((state) =>
+    sumBy(state.cart.coupons, (coupon) => coupon.amountYen),
+  );
+  const summary = joinDetails(t, [
     cartDiscount && describeCartDiscount(t, cartDiscount),
-    coupons.length > 0 &&
-      `${t('cart.coupons')} ${formatYen(sumBy(coupons, (coupon) => coupon.amountYen))}`,
+    couponYen > 0 && `${t('cart.coupons')} ${formatYen(couponYen)}`,
   ]);
-  if (items.length === 0 && discountSummary === '') return null;
+  return (
+    <RowCard>
+      <LinkRow
+        icon="badgePercent"
+        title={t('cartDiscount.title')}
+        hint={summary || undefined}
+        onPress={() => openScreen('CartDiscounts')}
+      />
+    </RowCard>
+  );
+});
 
+export const CartListFooter = memo(function CartListFooter() {
+  const hasContent = useAppSelector(selectHasCartContent);
+  const adjustments = useAppSelector(selectAdjustments);
+  if (!hasContent) return null;
   return (
     <Column gap="md" style={styles.footer}>
       <AdjustmentNotes {...adjustments} />
-      <RowCard>
-        <LinkRow
-          icon="badgePercent"
-          title={t('cartDiscount.title')}
-          hint={discountSummary || undefined}
-          onPress={() => openScreen('CartDiscounts')}
-        />
-      </RowCard>
+      <DiscountsLink />
     </Column>
   );
 });

@@ -1,13 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../AppText';
-import { Inline } from '../Layout';
-import { BasisControl } from '../TaxControls';
-
-import { FoodRateQuestion } from './FoodRateQuestion';
-import { SummaryCard } from './SummaryCard';
-
 import { countUnits } from '@/domain/history/purchase';
 import { useCartChange } from '@/hooks/useCartChange';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -16,6 +9,13 @@ import { cartActions } from '@/store/cartSlice';
 import { useAppSelector } from '@/store/hooks';
 import { selectDisplayMode } from '@/store/selectors';
 import { SPACE } from '@/theme';
+
+import { AppText } from '../AppText';
+import { Inline } from '../Layout';
+import { BasisControl } from '../TaxControls';
+
+import { FoodRateQuestion } from './FoodRateQuestion';
+import { SummaryCard } from './SummaryCard';
 
 function ListTitle() {
   const t = useTranslate();

@@ -2,17 +2,17 @@ import { memo, useCallback } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { describeItem, ItemSummary } from '../ItemSummary';
-import { RowControl } from '../RowControl';
-
 import { calculateLineTotal, isBackCalculated } from '@/domain/cart/calculateLine';
 import type { CartItem, DiscountRules, PriceBasis } from '@/domain/cart/types';
 import { useSwipeToDelete } from '@/hooks/useSwipeToDelete';
 import { useTranslate } from '@/hooks/useTranslate';
 import { describeCartDiscountOf } from '@/i18n/describe';
 import { createStylesHook, SPACE } from '@/theme';
+
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { describeItem, ItemSummary } from '../ItemSummary';
+import { RowControl } from '../RowControl';
 
 interface CartRowProps {
   item: CartItem;

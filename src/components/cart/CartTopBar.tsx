@@ -1,11 +1,11 @@
+import { useScreenNavigation } from '@/hooks/useScreenNavigation';
+import { useTranslate } from '@/hooks/useTranslate';
+
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { TopBar } from '../TopBar';
 import { TotalFigure } from '../budget/RunningTotal';
-
-import { useScreenNavigation } from '@/hooks/useScreenNavigation';
-import { useTranslate } from '@/hooks/useTranslate';
 
 interface CartTopBarProps {
   /** Shows the total in place of the app's name, while the summary card is scrolled away. */

@@ -1,14 +1,14 @@
+import { formatYen } from '@/domain/formatYen';
+import { useTranslate } from '@/hooks/useTranslate';
+import { useAppSelector } from '@/store/hooks';
+import { selectTotals } from '@/store/selectors';
+
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Inline } from '../Layout';
 import { Note } from '../Note';
 
 import { SummaryStrip } from './SummaryStrip';
-
-import { formatYen } from '@/domain/formatYen';
-import { useTranslate } from '@/hooks/useTranslate';
-import { useAppSelector } from '@/store/hooks';
-import { selectTotals } from '@/store/selectors';
 
 /** How much of the gift certificates would go unused, or how much is due in cash. */
 export function CertificateStatus() {

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 
-import { Button } from '../Button';
-import { Dialog } from '../Dialog';
-
 import { formatYen } from '@/domain/formatYen';
 import { countUnits } from '@/domain/history/purchase';
 import { useCheckout } from '@/hooks/useCheckout';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useAppStore } from '@/store/hooks';
 import { selectTotals } from '@/store/selectors';
+
+import { Button } from '../Button';
+import { Dialog } from '../Dialog';
 
 export function ClearCartDialog({ onClose }: { onClose(): void }) {
   const t = useTranslate();

@@ -1,6 +1,4 @@
-import { AppText } from '../AppText';
-import { ButtonRow } from '../ButtonRow';
-import { Card, CardHeading } from '../Card';
+import { memo } from 'react';
 
 import { findUnansweredFoodRateChange } from '@/domain/cart/foodTaxRate';
 import { useJapanDate } from '@/hooks/useJapanDate';
@@ -10,8 +8,12 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectSettings } from '@/store/selectors';
 import { setFoodTaxRate } from '@/store/settingsThunks';
 
+import { AppText } from '../AppText';
+import { ButtonRow } from '../ButtonRow';
+import { Card, CardHeading } from '../Card';
+
 /** Asks whether to follow a dated change of the food rate, until the shopper answers. */
-export function FoodRateQuestion() {
+export const FoodRateQuestion = memo(function FoodRateQuestion() {
   const t = useTranslate();
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectSettings);
@@ -40,4 +42,4 @@ export function FoodRateQuestion() {
       />
     </Card>
   );
-}
+});

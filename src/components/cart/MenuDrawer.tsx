@@ -2,6 +2,11 @@ import { useEffect } from 'react';
 import { Animated, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnimatedNumber } from '@/hooks/useAnimatedNumber';
+import { useScreenNavigation } from '@/hooks/useScreenNavigation';
+import { useTranslate } from '@/hooks/useTranslate';
+import { createStylesHook, DURATION_MS, SPACE } from '@/theme';
+
 import { AppText } from '../AppText';
 import { LinkRow } from '../FormRows';
 import { IconButton } from '../IconButton';
@@ -9,11 +14,6 @@ import { IconTile } from '../IconTile';
 import { Inline } from '../Layout';
 import { Note } from '../Note';
 import { Overlay } from '../Overlay';
-
-import { useAnimatedNumber } from '@/hooks/useAnimatedNumber';
-import { useScreenNavigation } from '@/hooks/useScreenNavigation';
-import { useTranslate } from '@/hooks/useTranslate';
-import { createStylesHook, DURATION_MS, SPACE } from '@/theme';
 
 const MENU_ENTRIES = [
   { route: 'History', icon: 'calendarDays', titleKey: 'history.title' },
@@ -67,8 +67,8 @@ export function MenuDrawer({ onClose }: { onClose(): void }) {
               }}
             />
           ))}
-          <View style={styles.promise}>
-            <Note icon="shieldCheck" text={t('cart.promise')} />
+          <View style={styles.privacyNote}>
+            <Note icon="shieldCheck" text={t('cart.privacyNote')} />
           </View>
         </ScrollView>
       </Animated.View>
@@ -86,5 +86,5 @@ const useStyles = createStylesHook((colors) => ({
   },
   name: { flex: 1 },
   entries: { flexGrow: 1, paddingTop: SPACE.sm },
-  promise: { marginTop: 'auto', padding: SPACE.lg },
+  privacyNote: { marginTop: 'auto', padding: SPACE.lg },
 }));

@@ -1,12 +1,5 @@
 import { StyleSheet } from 'react-native';
 
-import { Card } from '../Card';
-import { MetricColumns, type Metric } from '../MetricColumns';
-import { BudgetOverview } from '../budget/BudgetOverview';
-
-import { AffordablePrices } from './AffordablePrices';
-import { CertificateStatus } from './CertificateStatus';
-
 import { isBackCalculated } from '@/domain/cart/calculateLine';
 import { listTaxRates } from '@/domain/cart/foodTaxRate';
 import { formatYen } from '@/domain/formatYen';
@@ -23,6 +16,13 @@ import {
   selectTotals,
 } from '@/store/selectors';
 import { SPACE } from '@/theme';
+
+import { Card } from '../Card';
+import { MetricColumns, type Metric } from '../MetricColumns';
+import { BudgetOverview } from '../budget/BudgetOverview';
+
+import { AffordablePrices } from './AffordablePrices';
+import { CertificateStatus } from './CertificateStatus';
 
 function useMetrics(): Metric[] {
   const t = useTranslate();

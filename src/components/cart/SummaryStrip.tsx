@@ -1,8 +1,8 @@
 import { StyleSheet, type ViewProps } from 'react-native';
 
-import { Spread } from '../Layout';
-
 import { RADIUS, SPACE, TONES, useAppTheme, type Tone } from '@/theme';
+
+import { Spread } from '../Layout';
 
 /** A tinted line of advice inside the summary card. */
 export function SummaryStrip({ tone, ...viewProps }: ViewProps & { tone: Tone }) {

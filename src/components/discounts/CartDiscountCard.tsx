@@ -1,11 +1,5 @@
 import { useState } from 'react';
 
-import { Card, CardHeading } from '../Card';
-import { Chip, ChipGroup } from '../Chip';
-import { Note } from '../Note';
-import { SegmentedControl } from '../SegmentedControl';
-import { TextField } from '../TextField';
-
 import { PERCENT_RANGE } from '@/domain/cart/refusals';
 import type { CartDiscount } from '@/domain/cart/types';
 import { parseIntegerInput } from '@/domain/input/parseIntegerInput';
@@ -15,6 +9,12 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { describeFraction } from '@/i18n/describe';
 import { cartActions } from '@/store/cartSlice';
 import { useAppSelector } from '@/store/hooks';
+
+import { Card, CardHeading } from '../Card';
+import { Chip, ChipGroup } from '../Chip';
+import { Note } from '../Note';
+import { SegmentedControl } from '../SegmentedControl';
+import { TextField } from '../TextField';
 
 const SCOPES = ['all', 'food'] as const;
 /** The usual member day, and the member discount that stores give on food only. */

@@ -1,16 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { Card, CardHeading } from '../Card';
-import { IconButton } from '../IconButton';
-import { Inline } from '../Layout';
-import { Note } from '../Note';
-import { TaxRateControl } from '../TaxControls';
-import { TaxRateBadge } from '../TaxRateBadge';
-import { TextField } from '../TextField';
-
 import { listTaxRates } from '@/domain/cart/foodTaxRate';
 import type { Coupon, TaxRate } from '@/domain/cart/types';
 import { formatSignedYen, formatYen } from '@/domain/formatYen';
@@ -22,6 +12,16 @@ import { cartActions } from '@/store/cartSlice';
 import { addCoupon } from '@/store/cartThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectFoodTaxRate, selectTotals } from '@/store/selectors';
+
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Card, CardHeading } from '../Card';
+import { IconButton } from '../IconButton';
+import { Inline } from '../Layout';
+import { Note } from '../Note';
+import { TaxRateControl } from '../TaxControls';
+import { TaxRateBadge } from '../TaxRateBadge';
+import { TextField } from '../TextField';
 
 function CouponRow({ coupon, hasItems }: { coupon: Coupon; hasItems: boolean }) {
   const t = useTranslate();

@@ -1,19 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Inline } from '../Layout';
-import { ErrorNote } from '../Note';
-import { SegmentedControl } from '../SegmentedControl';
-import { TextField } from '../TextField';
-
-import { DiscountChips } from './DiscountChips';
-
 import type { Refusal } from '@/domain/cart/refusals';
 import type { DiscountDraft } from '@/domain/input/discountDraft';
 import { useTranslate } from '@/hooks/useTranslate';
 import { describeRefusal } from '@/i18n/describe';
 import { SPACE } from '@/theme';
+
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Inline } from '../Layout';
+import { ErrorNote, Note } from '../Note';
+import { SegmentedControl } from '../SegmentedControl';
+import { TextField } from '../TextField';
+
+import { DiscountChips } from './DiscountChips';
 
 const CUSTOM_TYPES = ['percent', 'amount', 'multiBuy'] as const;
 const CUSTOM_FIELDS = {
@@ -28,11 +28,13 @@ const CUSTOM_FIELDS = {
 interface DiscountCardProps {
   draft: DiscountDraft;
   refusal: Refusal | null;
+  /** Something that the shopper should know about a valid discount. */
+  warning?: string | null;
   onChange(draft: DiscountDraft): void;
 }
 
 /** An item's discount: the common stickers as chips, and fields for any other. */
-export function DiscountCard({ draft, refusal, onChange }: DiscountCardProps) {
+export function DiscountCard({ draft, refusal, warning, onChange }: DiscountCardProps) {
   const t = useTranslate();
   return (
     <Card style={styles.card}>
@@ -60,6 +62,7 @@ export function DiscountCard({ draft, refusal, onChange }: DiscountCardProps) {
             ))}
           </Inline>
           <ErrorNote message={refusal && describeRefusal(t, refusal)} />
+          {warning && <Note icon="triangleAlert" color="warningText" text={warning} />}
         </>
       )}
     </Card>

@@ -1,7 +1,7 @@
-import { Chip, ChipGroup } from '../Chip';
-
 import { PRESET_PERCENTS, type DiscountDraft } from '@/domain/input/discountDraft';
 import { useTranslate } from '@/hooks/useTranslate';
+
+import { Chip, ChipGroup } from '../Chip';
 
 type Choice = DiscountDraft['choice'];
 

@@ -1,7 +1,3 @@
-import { Card, CardHeading } from '../Card';
-import { Note } from '../Note';
-import { SegmentedControl } from '../SegmentedControl';
-
 import { calculateReduction } from '@/domain/cart/calculateLine';
 import { DISCOUNT_ROUNDINGS } from '@/domain/cart/types';
 import { formatSen, formatYen } from '@/domain/formatYen';
@@ -9,6 +5,10 @@ import { useCartChange } from '@/hooks/useCartChange';
 import { useTranslate } from '@/hooks/useTranslate';
 import { cartActions } from '@/store/cartSlice';
 import { useAppSelector } from '@/store/hooks';
+
+import { Card, CardHeading } from '../Card';
+import { Note } from '../Note';
+import { SegmentedControl } from '../SegmentedControl';
 
 const EXAMPLE = { priceYen: 198, percent: 30 };
 

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { FittedAmount } from '../FittedAmount';
-import { Inline } from '../Layout';
-
 import { formatYen } from '@/domain/formatYen';
 import { useCardContentWidth } from '@/hooks/useWindowLayout';
+
+import { FittedAmount } from '../FittedAmount';
+import { Inline } from '../Layout';
 
 const QUANTITY_WIDTH = 72;
 

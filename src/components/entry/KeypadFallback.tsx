@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '../Button';
-import { Screen } from '../Screen';
-
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
 import { useTranslate } from '@/hooks/useTranslate';
+
+import { Button } from '../Button';
+import { Screen } from '../Screen';
 
 /** The screen that explains why the camera or voice cannot be used, and offers the keypad. */
 export function KeypadFallback({ title, children }: { title: string; children: ReactNode }) {

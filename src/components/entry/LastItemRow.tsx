@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../Button';
-import { Inline } from '../Layout';
-import { Note } from '../Note';
-
 import type { CartItem } from '@/domain/cart/types';
 import { formatYen } from '@/domain/formatYen';
 import { useTranslate } from '@/hooks/useTranslate';
 import { describeDiscount } from '@/i18n/describe';
+
+import { Button } from '../Button';
+import { Inline } from '../Layout';
+import { Note } from '../Note';
 
 interface LastItemRowProps {
   item: CartItem;

@@ -1,9 +1,9 @@
-import { Note } from '../Note';
-
 import type { PricedItem } from '@/domain/cart/types';
 import { formatYen } from '@/domain/formatYen';
 import { useTotalPreview } from '@/hooks/useTotalPreview';
 import { useTranslate } from '@/hooks/useTranslate';
+
+import { Note } from '../Note';
 
 /** The total that adding `item` would give. */
 export function TotalPreviewNote({ item }: { item: PricedItem }) {

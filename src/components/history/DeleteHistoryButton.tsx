@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
+import { useHistoryChanges } from '@/hooks/useHistoryChanges';
+import { useTranslate } from '@/hooks/useTranslate';
+
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { Dialog } from '../Dialog';
-
-import { useHistoryChanges } from '@/hooks/useHistoryChanges';
-import { useTranslate } from '@/hooks/useTranslate';
 
 export function DeleteHistoryButton() {
   const t = useTranslate();

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
-import { AppText } from '../AppText';
-import { Control } from '../Control';
-
 import { formatYen } from '@/domain/formatYen';
 import { useTranslate } from '@/hooks/useTranslate';
 import { formatShortMonth, formatYearMonth } from '@/i18n/formatDate';
 import { createStylesHook, RADIUS, SPACE } from '@/theme';
+
+import { AppText } from '../AppText';
+import { Control } from '../Control';
 
 const BAR_HEIGHT = { min: 4, max: 84 };
 

@@ -1,13 +1,5 @@
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../AppText';
-import { Card, Divider } from '../Card';
-import { IconButton } from '../IconButton';
-import { Inline } from '../Layout';
-import { BudgetOverview } from '../budget/BudgetOverview';
-
-import { MonthChart } from './MonthChart';
-
 import { createBudgetStatus } from '@/domain/cart/budget';
 import { formatYen } from '@/domain/formatYen';
 import { addMonths } from '@/domain/history/months';
@@ -18,6 +10,14 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { formatYearMonth } from '@/i18n/formatDate';
 import { useAppSelector } from '@/store/hooks';
 import { SPACE } from '@/theme';
+
+import { AppText } from '../AppText';
+import { Card, Divider } from '../Card';
+import { IconButton } from '../IconButton';
+import { Inline } from '../Layout';
+import { BudgetOverview } from '../budget/BudgetOverview';
+
+import { MonthChart } from './MonthChart';
 
 /** The month switcher, and the month's total against the monthly budget and five other months. */
 export function MonthSummary({ history }: { history: HistoryMonths }) {

@@ -1,5 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
+import { formatYen } from '@/domain/formatYen';
+import { getPaidAmount, type Purchase } from '@/domain/history/purchase';
+import { useTranslate } from '@/hooks/useTranslate';
+import { useCardContentWidth } from '@/hooks/useWindowLayout';
+import { describeCartDiscountOf, describeSubtotal } from '@/i18n/describe';
+import { formatDay } from '@/i18n/formatDate';
+import { SPACE } from '@/theme';
+
 import { AdjustmentNotes } from '../AdjustmentNotes';
 import { AppText } from '../AppText';
 import { Card, RowCard } from '../Card';
@@ -10,14 +18,6 @@ import { MetricColumns } from '../MetricColumns';
 import { SavingsBadge } from '../SavingsBadge';
 
 import { describePurchase } from './PurchaseList';
-
-import { formatYen } from '@/domain/formatYen';
-import { getPaidAmount, type Purchase } from '@/domain/history/purchase';
-import { useTranslate } from '@/hooks/useTranslate';
-import { useCardContentWidth } from '@/hooks/useWindowLayout';
-import { describeCartDiscountOf, describeSubtotal } from '@/i18n/describe';
-import { formatDay } from '@/i18n/formatDate';
-import { SPACE } from '@/theme';
 
 /** A recorded purchase: its amounts, per-rate subtotals and rows, as they were at checkout. */
 export function PurchaseDetails({ purchase }: { purchase: Purchase }) {

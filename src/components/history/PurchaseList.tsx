@@ -1,9 +1,3 @@
-import { Button } from '../Button';
-import { Card, RowCard } from '../Card';
-import { LinkRow } from '../FormRows';
-import { Note } from '../Note';
-import { LoadingState } from '../StateMessage';
-
 import { formatYen } from '@/domain/formatYen';
 import { countUnits, getPaidAmount, type Purchase } from '@/domain/history/purchase';
 import type { HistoryMonths } from '@/hooks/useHistoryMonths';
@@ -12,6 +6,12 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { describeRemainder, joinDetails } from '@/i18n/describe';
 import { formatDay } from '@/i18n/formatDate';
 import type { Translate } from '@/i18n/translate';
+
+import { Button } from '../Button';
+import { Card, RowCard } from '../Card';
+import { LinkRow } from '../FormRows';
+import { Note } from '../Note';
+import { LoadingState } from '../StateMessage';
 
 export function describePurchase(t: Translate, purchase: Purchase): string {
   const { budgetYen } = purchase;

@@ -1,15 +1,15 @@
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../AppText';
-import { ButtonRow } from '../ButtonRow';
-import { Spread } from '../Layout';
-import { ErrorNote } from '../Note';
-
 import { formatYen } from '@/domain/formatYen';
 import type { ItemForm } from '@/hooks/useItemForm';
 import { useTranslate } from '@/hooks/useTranslate';
 import { describeRefusal } from '@/i18n/describe';
 import { SPACE } from '@/theme';
+
+import { AppText } from '../AppText';
+import { ButtonRow } from '../ButtonRow';
+import { Spread } from '../Layout';
+import { ErrorNote } from '../Note';
 
 export function ItemEditFooter({
   form: { saveRefusal, lineTotalYen, saveItem, deleteItem },

@@ -1,8 +1,3 @@
-import { RowCard } from '../Card';
-import { FieldRow, SwitchRow } from '../FormRows';
-import { Stepper } from '../Stepper';
-import { BasisControl, TaxRateControl } from '../TaxControls';
-
 import { listTaxRates } from '@/domain/cart/foodTaxRate';
 import { QUANTITY_RANGE } from '@/domain/cart/refusals';
 import { FOOD_TAX_RATES } from '@/domain/cart/types';
@@ -10,6 +5,11 @@ import type { ItemForm } from '@/hooks/useItemForm';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useAppSelector } from '@/store/hooks';
 import { selectFoodTaxRate } from '@/store/selectors';
+
+import { RowCard } from '../Card';
+import { FieldRow, SwitchRow } from '../FormRows';
+import { Stepper } from '../Stepper';
+import { BasisControl, TaxRateControl } from '../TaxControls';
 
 export function ItemFieldsCard({ form: { draft, updateDraft } }: { form: ItemForm }) {
   const t = useTranslate();

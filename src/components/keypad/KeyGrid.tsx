@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '../AppText';
-import { Control } from '../Control';
-import { Icon } from '../Icon';
-
 import type { DigitKey, EntryKey } from '@/domain/input/keypadEntry';
 import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, RADIUS, SIZE, SPACE } from '@/theme';
+
+import { AppText } from '../AppText';
+import { Control } from '../Control';
+import { Icon } from '../Icon';
 
 const DIGIT_ROWS: DigitKey[][] = [
   ['7', '8', '9'],
@@ -18,13 +18,7 @@ const DIGIT_ROWS: DigitKey[][] = [
 const KEY_GAP = SPACE.sm;
 const KEY_HEIGHT = { max: 68, windowShare: 0.078 };
 
-const DigitButton = memo(function DigitButton({
-  digit,
-  onKey,
-}: {
-  digit: DigitKey;
-  onKey(key: EntryKey): void;
-}) {
+function DigitButton({ digit, onKey }: { digit: DigitKey; onKey(key: EntryKey): void }) {
   return (
     <Control label={digit} onPress={() => onKey(digit)} style={useStyles().key}>
       <AppText variant="key" isInFixedArea>
@@ -32,7 +26,7 @@ const DigitButton = memo(function DigitButton({
       </AppText>
     </Control>
   );
-});
+}
 
 interface KeyGridProps {
   isQuantityActive: boolean;
@@ -42,7 +36,13 @@ interface KeyGridProps {
   onAdd(): void;
 }
 
-export function KeyGrid({ isQuantityActive, hasDiscount, onKey, onDiscount, onAdd }: KeyGridProps) {
+export const KeyGrid = memo(function KeyGrid({
+  isQuantityActive,
+  hasDiscount,
+  onKey,
+  onDiscount,
+  onAdd,
+}: KeyGridProps) {
   const t = useTranslate();
   const styles = useStyles();
   const windowHeight = useWindowDimensions().height;
@@ -110,7 +110,7 @@ export function KeyGrid({ isQuantityActive, hasDiscount, onKey, onDiscount, onAd
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   grid: { flexDirection: 'row', gap: KEY_GAP },

@@ -1,8 +1,5 @@
 import { useState } from 'react';
 
-import { ButtonRow } from '../ButtonRow';
-import { DiscountCard } from '../discounts/DiscountCard';
-
 import type { ItemDiscount } from '@/domain/cart/types';
 import {
   createDiscountDraft,
@@ -11,6 +8,9 @@ import {
 } from '@/domain/input/discountDraft';
 import { getVisibleRefusal } from '@/domain/input/parseIntegerInput';
 import { useTranslate } from '@/hooks/useTranslate';
+
+import { ButtonRow } from '../ButtonRow';
+import { DiscountCard } from '../discounts/DiscountCard';
 
 interface KeypadDiscountFormProps {
   discount: ItemDiscount | null;

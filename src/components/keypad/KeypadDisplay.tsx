@@ -1,5 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import type { Keypad } from '@/hooks/useKeypad';
+import { useTranslate } from '@/hooks/useTranslate';
+import { useIsShortWindow } from '@/hooks/useWindowLayout';
+import { describeDiscount, describeRefusal } from '@/i18n/describe';
+import { SIZE, SPACE } from '@/theme';
+
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Inline } from '../Layout';
@@ -7,13 +14,6 @@ import { Note } from '../Note';
 import { EntryAmount } from '../entry/EntryAmount';
 import { LastItemRow } from '../entry/LastItemRow';
 import { TotalPreviewNote } from '../entry/TotalPreviewNote';
-
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import type { Keypad } from '@/hooks/useKeypad';
-import { useTranslate } from '@/hooks/useTranslate';
-import { useIsShortWindow } from '@/hooks/useWindowLayout';
-import { describeDiscount, describeRefusal } from '@/i18n/describe';
-import { SIZE, SPACE } from '@/theme';
 
 function getQuantityText({ entry, fields }: Keypad): string | null {
   if (entry.activeField === 'quantity') return entry.quantityDigits || '_';

@@ -1,12 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../AppText';
-import { Badge } from '../Badge';
-import { Chip } from '../Chip';
-import { Inline, Spread } from '../Layout';
-import { Note } from '../Note';
-import { EntryAmount } from '../entry/EntryAmount';
-
 import type { ItemFields } from '@/domain/cart/types';
 import { formatSen, formatYen } from '@/domain/formatYen';
 import type { ScannedPrice } from '@/domain/input/resolveScanCandidate';
@@ -18,6 +11,13 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { useIsShortWindow } from '@/hooks/useWindowLayout';
 import { describeDiscount, joinDetails } from '@/i18n/describe';
 import type { Translate } from '@/i18n/translate';
+
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { Chip } from '../Chip';
+import { Inline, Spread } from '../Layout';
+import { Note } from '../Note';
+import { EntryAmount } from '../entry/EntryAmount';
 
 const LOW_CONFIDENCE = 0.35;
 

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 
-import { Button } from '../Button';
-import { IconButton } from '../IconButton';
-import { DiscountChips } from '../discounts/DiscountChips';
-import { LastItemRow } from '../entry/LastItemRow';
-
 import type { CartItem } from '@/domain/cart/types';
 import { createDiscountDraft, type DiscountDraft } from '@/domain/input/discountDraft';
 import type { Scanner } from '@/hooks/useScanner';
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
 import { useTranslate } from '@/hooks/useTranslate';
+
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+import { DiscountChips } from '../discounts/DiscountChips';
+import { LastItemRow } from '../entry/LastItemRow';
 
 /** The item that was just captured, with a discount, +1 and Undo. */
 export function LastScannedItem({ item, scanner }: { item: CartItem; scanner: Scanner }) {

@@ -1,6 +1,12 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { Scanner } from '@/hooks/useScanner';
+import { useTranslate } from '@/hooks/useTranslate';
+import { useIsShortWindow } from '@/hooks/useWindowLayout';
+import { useAppSelector } from '@/store/hooks';
+import { SIZE, SPACE, useAppTheme } from '@/theme';
+
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -11,12 +17,6 @@ import { TaxControls } from '../TaxControls';
 
 import { CandidateSummary } from './CandidateSummary';
 import { LastScannedItem } from './LastScannedItem';
-
-import type { Scanner } from '@/hooks/useScanner';
-import { useTranslate } from '@/hooks/useTranslate';
-import { useIsShortWindow } from '@/hooks/useWindowLayout';
-import { useAppSelector } from '@/store/hooks';
-import { SIZE, SPACE, useAppTheme } from '@/theme';
 
 function getBasisEmphasis(price: Scanner['price']): Emphasis {
   if (price === null) return 'normal';

@@ -1,5 +1,13 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useScreenNavigation } from '@/hooks/useScreenNavigation';
+import { useTranslate } from '@/hooks/useTranslate';
+import { describeRemainder, joinDetails } from '@/i18n/describe';
+import { useAppSelector } from '@/store/hooks';
+import { selectBudgetStatus } from '@/store/selectors';
+import { createStylesHook, RADIUS, SPACE } from '@/theme';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -8,13 +16,6 @@ import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Inline } from '../Layout';
 import { TotalFigure } from '../budget/RunningTotal';
-
-import { useScreenNavigation } from '@/hooks/useScreenNavigation';
-import { useTranslate } from '@/hooks/useTranslate';
-import { describeRemainder, joinDetails } from '@/i18n/describe';
-import { useAppSelector } from '@/store/hooks';
-import { selectBudgetStatus } from '@/store/selectors';
-import { createStylesHook, RADIUS, SPACE } from '@/theme';
 
 function ScanTotal() {
   const t = useTranslate();
@@ -35,10 +36,14 @@ function ScanTotal() {
 interface ScanTopBarProps {
   hasTorch: boolean;
   isTorchOn: boolean;
-  onToggleTorch(): void;
+  onTorchChange(isOn: boolean): void;
 }
 
-export function ScanTopBar({ hasTorch, isTorchOn, onToggleTorch }: ScanTopBarProps) {
+export const ScanTopBar = memo(function ScanTopBar({
+  hasTorch,
+  isTorchOn,
+  onTorchChange,
+}: ScanTopBarProps) {
   const t = useTranslate();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -53,7 +58,7 @@ export function ScanTopBar({ hasTorch, isTorchOn, onToggleTorch }: ScanTopBarPro
             label={t('scan.torch')}
             isOutlined
             isOn={isTorchOn}
-            onPress={onToggleTorch}
+            onPress={() => onTorchChange(!isTorchOn)}
           />
         )}
         <Button title={t('common.done')} variant="secondary" isCompact onPress={closeScreen} />
@@ -72,7 +77,7 @@ export function ScanTopBar({ hasTorch, isTorchOn, onToggleTorch }: ScanTopBarPro
       </Control>
     </>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   bar: { paddingHorizontal: SPACE.lg, paddingBottom: 6, backgroundColor: colors.cameraOverlay },

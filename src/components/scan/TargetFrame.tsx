@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -14,7 +15,11 @@ interface TargetFrameProps {
 }
 
 /** Dims the preview outside `frame`, and draws a bracket at each of its corners. */
-export function TargetFrame({ frame, viewSize, hasCandidate }: TargetFrameProps) {
+export const TargetFrame = memo(function TargetFrame({
+  frame,
+  viewSize,
+  hasCandidate,
+}: TargetFrameProps) {
   const { colors } = useAppTheme();
   const [left, top, right, bottom] = [
     frame.x,
@@ -49,7 +54,7 @@ export function TargetFrame({ frame, viewSize, hasCandidate }: TargetFrameProps)
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },

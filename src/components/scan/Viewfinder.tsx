@@ -2,18 +2,18 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsForeground } from '@/hooks/useIsForeground';
+import { useScanner } from '@/hooks/useScanner';
+import { useTargetFrame } from '@/hooks/useTargetFrame';
+import { useServices } from '@/services/ServicesContext';
+import type { CameraStatus } from '@/services/types';
+
 import { ScreenFrame } from '../ScreenFrame';
 import { ToastStack } from '../ToastStack';
 
 import { ResultCard } from './ResultCard';
 import { ScanTopBar } from './ScanTopBar';
 import { TargetFrame } from './TargetFrame';
-
-import { useIsForeground } from '@/hooks/useIsForeground';
-import { useScanner } from '@/hooks/useScanner';
-import { useTargetFrame } from '@/hooks/useTargetFrame';
-import { useServices } from '@/services/ServicesContext';
-import type { CameraStatus } from '@/services/types';
 
 interface ViewfinderProps {
   status: CameraStatus;
@@ -51,7 +51,7 @@ export function Viewfinder({ status, onStatusChange }: ViewfinderProps) {
       <ScanTopBar
         hasTorch={status.type === 'running' && status.hasTorch}
         isTorchOn={isTorchOn}
-        onToggleTorch={() => setIsTorchOn(!isTorchOn)}
+        onTorchChange={setIsTorchOn}
       />
       <View style={styles.cameraArea}>
         <ToastStack />

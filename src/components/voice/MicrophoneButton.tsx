@@ -1,16 +1,16 @@
 import { useRef } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../AppText';
-import { Control } from '../Control';
-import { Icon } from '../Icon';
-
 import { useFollowingNumber } from '@/hooks/useAnimatedNumber';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useIsShortWindow } from '@/hooks/useWindowLayout';
 import { createStylesHook, DURATION_MS, RADIUS, SPACE } from '@/theme';
 
-const HOLD_DELAY_MS = 400;
+import { AppText } from '../AppText';
+import { Control } from '../Control';
+import { Icon } from '../Icon';
+
+const HOLD_DURATION_MS = 400;
 
 interface MicrophoneButtonProps {
   isListening: boolean;
@@ -24,21 +24,22 @@ export function MicrophoneButton({ isListening, onStart, onStop }: MicrophoneBut
   const styles = useStyles();
   const diameter = useIsShortWindow() ? 64 : 96;
   const haloScale = useFollowingNumber(isListening ? 1.15 : 1, DURATION_MS.drawer);
-  const press = useRef({ hasStartedListening: false, isHeld: false });
+  // `onLongPress` is cancelled when the finger drifts, so the hold is timed here.
+  const press = useRef({ startTimeMs: 0, isHandled: false });
 
   function handlePressIn() {
-    press.current = { hasStartedListening: !isListening, isHeld: false };
+    press.current = { startTimeMs: Date.now(), isHandled: !isListening };
     if (!isListening) onStart();
   }
 
   function handlePressOut() {
-    if (!press.current.isHeld) return;
-    press.current = { hasStartedListening: false, isHeld: false };
+    if (Date.now() - press.current.startTimeMs < HOLD_DURATION_MS) return;
+    press.current.isHandled = true;
     onStop();
   }
 
   function handlePress() {
-    if (press.current.hasStartedListening) press.current.hasStartedListening = false;
+    if (press.current.isHandled) press.current.isHandled = false;
     else if (isListening) onStop();
     else onStart();
   }
@@ -49,9 +50,9 @@ export function MicrophoneButton({ isListening, onStart, onStop }: MicrophoneBut
         label={t('voice.microphone')}
         role="switch"
         aria-checked={isListening}
-        delayLongPress={HOLD_DELAY_MS}
+
         onPressIn={handlePressIn}
-        onLongPress={() => (press.current.isHeld = true)}
+
         onPressOut={handlePressOut}
         onPress={handlePress}
         style={{ padding: diameter / 8 }}

@@ -1,5 +1,11 @@
 import { StyleSheet } from 'react-native';
 
+import { useTranslate } from '@/hooks/useTranslate';
+import type { VoiceEntry } from '@/hooks/useVoiceEntry';
+import { useIsShortWindow } from '@/hooks/useWindowLayout';
+import { describeDiscount } from '@/i18n/describe';
+import { SPACE } from '@/theme';
+
 import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { Inline } from '../Layout';
@@ -8,12 +14,6 @@ import { TextField } from '../TextField';
 import { EntryAmount } from '../entry/EntryAmount';
 import { LastItemRow } from '../entry/LastItemRow';
 import { TotalPreviewNote } from '../entry/TotalPreviewNote';
-
-import { useTranslate } from '@/hooks/useTranslate';
-import type { VoiceEntry } from '@/hooks/useVoiceEntry';
-import { useIsShortWindow } from '@/hooks/useWindowLayout';
-import { describeDiscount } from '@/i18n/describe';
-import { SPACE } from '@/theme';
 
 interface TranscriptCardProps {
   voice: VoiceEntry;

@@ -1,6 +1,12 @@
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { usePermission } from '@/hooks/usePermission';
+import { useScreenNavigation } from '@/hooks/useScreenNavigation';
+import { useTranslate } from '@/hooks/useTranslate';
+import { useVoiceEntry } from '@/hooks/useVoiceEntry';
+import { useServices } from '@/services/ServicesContext';
+
 import { ButtonRow } from '../ButtonRow';
 import { PermissionMessage } from '../PermissionMessage';
 import { Screen } from '../Screen';
@@ -11,13 +17,6 @@ import { KeypadFallback } from '../entry/KeypadFallback';
 import { MicrophoneButton } from './MicrophoneButton';
 import { TranscriptCard } from './TranscriptCard';
 
-
-import { usePermission } from '@/hooks/usePermission';
-import { useScreenNavigation } from '@/hooks/useScreenNavigation';
-import { useTranslate } from '@/hooks/useTranslate';
-import { useVoiceEntry } from '@/hooks/useVoiceEntry';
-import { useServices } from '@/services/ServicesContext';
-
 /** The Voice screen on a phone that can recognize speech on the device. */
 export function VoiceInput() {
   const t = useTranslate();
@@ -25,7 +24,7 @@ export function VoiceInput() {
   const { status, requestPermission } = usePermission(useServices().speechInput);
   const voice = useVoiceEntry();
   const { speech, fields } = voice;
-  // The microphone gives its room to the keyboard while the transcript is being corrected.
+  // The microphone button is hidden while the keyboard is open, so that the amount stays visible.
   const [isTyping, setIsTyping] = useState(false);
 
   useEffect(() => {

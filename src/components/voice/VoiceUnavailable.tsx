@@ -1,8 +1,8 @@
-import { Button } from '../Button';
-import { LoadingState, StateMessage } from '../StateMessage';
-
 import type { SpeechSupport } from '@/hooks/useSpeechAvailability';
 import { useTranslate } from '@/hooks/useTranslate';
+
+import { Button } from '../Button';
+import { LoadingState, StateMessage } from '../StateMessage';
 
 const PACK_MESSAGE_KEYS = {
   none: 'voice.packMissingMessage',

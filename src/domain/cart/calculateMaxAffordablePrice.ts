@@ -1,7 +1,7 @@
 import { calculateTotals } from './calculateTotals';
 import { createItemFields } from './createCart';
 import { MAX_PRICE_YEN } from './limits';
-import { addItemToGroup, calculateSubtotal, createRateGroup } from './rateGroups';
+import { addItemsToGroup, calculateSubtotal, createRateGroup } from './rateGroups';
 import type { PriceBasis, PricedCart, TaxRate } from './types';
 
 /**
@@ -23,7 +23,7 @@ export function calculateMaxAffordablePrice(
   while (lowYen < highYen) {
     const priceYen = Math.ceil((lowYen + highYen) / 2);
     const item = createItemFields({ priceYen, taxRate, basis });
-    const { totalYen } = calculateSubtotal(addItemToGroup(group, item, cart));
+    const { totalYen } = calculateSubtotal(addItemsToGroup(group, [item], cart));
     if (totalYen <= groupBudgetYen) lowYen = priceYen;
     else highYen = priceYen - 1;
   }

@@ -19,15 +19,14 @@ export interface RateSubtotal {
   taxYen: number;
 }
 
-export function addItemToGroup(
+export function addItemsToGroup(
   group: RateGroup,
-  item: PricedItem,
+  items: readonly PricedItem[],
   rules: DiscountRules,
 ): RateGroup {
-  const amountYen = calculateLineAmount(item, rules);
-  return item.basis === 'excluded'
-    ? { ...group, excludedYen: group.excludedYen + amountYen }
-    : { ...group, includedYen: group.includedYen + amountYen };
+  const sums = { excluded: group.excludedYen, included: group.includedYen };
+  for (const item of items) sums[item.basis] += calculateLineAmount(item, rules);
+  return { ...group, excludedYen: sums.excluded, includedYen: sums.included };
 }
 
 export function createRateGroup(cart: PricedCart, taxRate: TaxRate): RateGroup {
@@ -35,9 +34,11 @@ export function createRateGroup(cart: PricedCart, taxRate: TaxRate): RateGroup {
     coupon.taxRate === taxRate ? coupon.amountYen : 0,
   );
   const emptyGroup: RateGroup = { taxRate, excludedYen: 0, includedYen: 0, couponYen };
-  return cart.items
-    .filter((item) => item.taxRate === taxRate)
-    .reduce((group, item) => addItemToGroup(group, item, cart), emptyGroup);
+  return addItemsToGroup(
+    emptyGroup,
+    cart.items.filter((item) => item.taxRate === taxRate),
+    cart,
+  );
 }
 
 /** Coupons come off the tax-excluded sum first, then the tax-included sum, never below zero. */

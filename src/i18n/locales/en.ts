@@ -59,7 +59,7 @@ export const englishMessages: Messages = {
     menu: 'Menu',
     heading: 'In your cart',
     empty: 'Add a price with the camera, voice or keypad.',
-    promise: 'No photos. Works offline.',
+    privacyNote: 'No photos. Works offline.',
     budget: 'Budget',
     voice: 'Voice',
     scan: 'Scan',
@@ -186,6 +186,7 @@ export const englishMessages: Messages = {
     halfBadge: 'Half price',
     amountBadge: '%{amount} off',
     multiBuyBadge: '%{count} for %{amount}',
+    multiBuyUnmet: 'Raise the quantity to %{count} to get this price',
     apply: 'Apply',
   },
   cartDiscount: {
@@ -313,6 +314,7 @@ export const englishMessages: Messages = {
     licensesIntro: 'Kagosoro uses the following software and fonts.',
   },
   storage: {
+    monthReplaced: "This month's earlier records couldn't be read, so the month starts anew.",
     writeFailed: "Couldn't save. The app keeps trying while it is open.",
     cart: {
       unreadable: "The saved cart couldn't be read, so this is a new one.",

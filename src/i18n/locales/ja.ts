@@ -58,7 +58,7 @@ export const japaneseMessages = {
     menu: 'メニュー',
     heading: 'カゴの中',
     empty: 'カメラ・音声・電卓で\n価格を追加しましょう',
-    promise: '撮影しません。圏外でも使えます。',
+    privacyNote: '撮影しません。圏外でも使えます。',
     budget: '予算',
     voice: '音声',
     scan: 'スキャン',
@@ -183,6 +183,7 @@ export const japaneseMessages = {
     halfBadge: '半額',
     amountBadge: '%{amount}引',
     multiBuyBadge: '%{count}個で%{amount}',
+    multiBuyUnmet: '個数を%{count}以上にすると適用されます',
     apply: '決定',
   },
   cartDiscount: {
@@ -308,6 +309,7 @@ export const japaneseMessages = {
     licensesIntro: '次のソフトウェアとフォントを使っています。',
   },
   storage: {
+    monthReplaced: '今月のこれまでの記録を読み取れなかったため、新しく記録を始めました。',
     writeFailed: '保存できませんでした。アプリを開いている間、自動でやり直します。',
     cart: {
       unreadable: '保存されていたカゴを読み取れなかったため、新しいカゴで始めます。',

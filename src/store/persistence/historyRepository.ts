@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 
+import type { Purchase } from '@/domain/history/purchase';
+import type { KeyValueStorage } from '@/services/types';
+
 import { monthSchema } from './schemas';
 import { readStoredValue, serializeValue, writeBackup } from './storedValue';
 import { createTaskQueue } from './taskQueue';
-
-import type { Purchase } from '@/domain/history/purchase';
-import type { KeyValueStorage } from '@/services/types';
 
 const KEY_PREFIX = 'history.';
 const MONTH_KEY_PATTERN = /^history\.\d{4}-\d\d$/;
@@ -43,7 +43,7 @@ export function createHistoryRepository(storage: KeyValueStorage) {
     }
     if (stored.status === 'unreadable') await writeBackup(storage, key, stored.json);
     await writeMonth(key, purchases.length > 0 ? json : null);
-    return purchases;
+    return { purchases, wasUnreadable: stored.status === 'unreadable' };
   }
 
   async function listMonths() {

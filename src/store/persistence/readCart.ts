@@ -1,10 +1,10 @@
-import type { HistoryRepository } from './historyRepository';
-import { cartSchema } from './schemas';
-import { readStoredValue, type StoredValue } from './storedValue';
-
 import { createNextCart } from '@/domain/cart/createCart';
 import type { Cart, PriceBasis } from '@/domain/cart/types';
 import type { KeyValueStorage } from '@/services/types';
+
+import type { HistoryRepository } from './historyRepository';
+import { cartSchema } from './schemas';
+import { readStoredValue, type StoredValue } from './storedValue';
 
 /**
  * Reads the stored cart and settles a checkout that was interrupted: the cart is emptied if its

@@ -35,7 +35,7 @@ describe('loading', () => {
     const app = await startTestApp();
     await runRetries();
     expect(listWrites(app)).toEqual([]);
-    expect(app.getState().storageStatus.loadProblem).toBeNull();
+    expect(app.getState().storageStatus.loadProblems).toEqual({});
   });
 
   test('restores the cart and the settings', async () => {
@@ -116,7 +116,7 @@ describe('a failed read', () => {
     expect(app.getState()).toMatchObject({
       cart: { items: [] },
       settings: { theme: 'dark' },
-      storageStatus: { loadProblem: { key: 'cart', problem: 'readFailed' } },
+      storageStatus: { loadProblems: { cart: 'readFailed' } },
     });
   });
 
@@ -195,7 +195,7 @@ describe.each([
     const { app } = await startWithUnreadableKey(key);
     expect(app.listPrices()).toEqual(expectedPrices);
     expect(app.getState().settings.theme).toBe(expectedTheme);
-    expect(app.getState().storageStatus.loadProblem).toEqual({ key, problem: 'unreadable' });
+    expect(app.getState().storageStatus.loadProblems).toEqual({ [key]: 'unreadable' });
   });
 
   test.each(['cart', 'settings'])('in %s is backed up once, then overwritten', async (key) => {
@@ -204,7 +204,7 @@ describe.each([
     await app.addPrices(300);
     await app.restart();
     expect(await readBackups(key)).toEqual([json]);
-    expect(app.getState().storageStatus.loadProblem).toBeNull();
+    expect(app.getState().storageStatus.loadProblems).toEqual({});
   });
 
   test('is not overwritten while its backup fails', async () => {

@@ -1,3 +1,8 @@
+import { createEmptyCart, mergeCarts } from '@/domain/cart/createCart';
+import { findCartRefusal } from '@/domain/cart/refusals';
+import { mergeSettings } from '@/domain/settings';
+import type { Services } from '@/services/types';
+
 import { cartActions } from '../cartSlice';
 import type { AppStore } from '../createStore';
 import { settingsChanged } from '../settingsSlice';
@@ -13,11 +18,6 @@ import { readCart } from './readCart';
 import { settingsSchema } from './schemas';
 import { createStateSync, type StateSync } from './stateSync';
 import { readStoredValue } from './storedValue';
-
-import { createEmptyCart, mergeCarts } from '@/domain/cart/createCart';
-import { findCartRefusal } from '@/domain/cart/refusals';
-import { mergeSettings } from '@/domain/settings';
-import type { Services } from '@/services/types';
 
 /** Loads the settings and the cart into `store`, then saves each of them after every change. */
 export async function startPersistence(

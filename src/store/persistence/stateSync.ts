@@ -1,9 +1,9 @@
+import type { KeyValueStorage } from '@/services/types';
+
 import type { LoadProblem } from '../storageStatusSlice';
 
 import { serializeValue, writeBackup, type StoredValue } from './storedValue';
 import { createTaskQueue } from './taskQueue';
-
-import type { KeyValueStorage } from '@/services/types';
 
 const RETRY_DELAY_MS = 2000;
 

@@ -1,9 +1,9 @@
 import { nanoid } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
-import type { StoredSchema } from './schemas';
-
 import type { KeyValueStorage } from '@/services/types';
+
+import type { StoredSchema } from './schemas';
 
 const SCHEMA_VERSION = 1;
 

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage/jest/async-storage-mock';
 
-export const SLOW_DELAY_MS = 500;
+const SLOW_DELAY_MS = 500;
 
 /**
  * Wraps AsyncStorage's mock for one run of the app. `selectFault({ operation, key, isWrite })`

@@ -1,12 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
 
+import { createFields } from '@/domain/testing/carts';
+
 import { addItem } from '../cartThunks';
 import { loadStore } from '../createStore';
 import { loadMonths } from '../historyThunks';
 
 import { clearStorage, createFaultyStorage } from './faultyStorage';
-
-import { createFields } from '@/domain/testing/carts';
 
 export const MONTH = '2027-01';
 const RETRY_WINDOW_SECONDS = 5;

@@ -1,8 +1,8 @@
 import type { FrameType, LineData, Text } from 'react-native-vision-camera-ocr-plus';
 
-import { splitLineByTypeSize } from './splitLineByTypeSize';
-
 import type { Rect, TextLine } from '@/domain/priceTag/types';
+
+import { splitLineByTypeSize } from './splitLineByTypeSize';
 
 /**
  * The minimum distance from a box to the crop's edges, as a fraction of its glyph size. In 1,980

@@ -8,12 +8,12 @@ import {
 } from 'react-native-vision-camera-ocr-plus';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { Rect } from '@/domain/priceTag/types';
+
 import type { CameraPreviewProps } from '../../types';
 
 import { extractTextLines } from './extractTextLines';
 import { calculateScanRegion, mapScanRegionToImage, mapViewRectToImage } from './geometry';
-
-import type { Rect } from '@/domain/priceTag/types';
 
 /**
  * Android's preview is 4:3 whatever the frame size. Frames need the same aspect ratio to show the

@@ -1,12 +1,12 @@
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 
+import type { Locale } from '@/domain/settings';
+
 import type { SpeechAvailability, SpeechInput } from '../../types';
 
 import { RecognitionSession } from './RecognitionSession';
 import { supportsOnDeviceApi } from './supportsOnDeviceApi';
-
-import type { Locale } from '@/domain/settings';
 
 const DEFAULT_LANGUAGE_TAGS: Record<Locale, string> = { ja: 'ja-JP', en: 'en-US' };
 
