@@ -5,6 +5,7 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   '@reduxjs',
   'immer',
+  '@badrap',
   'react-redux',
 ];
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { TONES, useAppTheme, type Tone } from '@/theme';
@@ -11,7 +12,12 @@ interface IconTileProps {
   isRound?: boolean;
 }
 
-export function IconTile({ icon, tone = 'accent', size = 38, isRound = false }: IconTileProps) {
+export const IconTile = memo(function IconTile({
+  icon,
+  tone = 'accent',
+  size = 38,
+  isRound = false,
+}: IconTileProps) {
   const { colors } = useAppTheme();
   const { foreground, background } = TONES[tone];
   const tileStyle = {
@@ -27,4 +33,4 @@ export function IconTile({ icon, tone = 'accent', size = 38, isRound = false }: 
       <Icon name={icon} size={Math.round(size / 2)} color={foreground} />
     </View>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { formatYen } from '@/domain/formatYen';
@@ -14,39 +15,57 @@ export interface Metric {
   note?: string;
 }
 
+interface MetricColumnProps extends Metric {
+  columnCount: number;
+  isDivided: boolean;
+}
+
+const MetricColumn = memo(function MetricColumn({
+  title,
+  amountYen,
+  note,
+  columnCount,
+  isDivided,
+}: MetricColumnProps) {
+  const styles = useStyles();
+  const columnWidth = useCardContentWidth() / columnCount;
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={[title, formatYen(amountYen), note].filter(Boolean).join(' ')}
+      style={[
+        styles.column,
+        { flexBasis: `${Math.floor(100 / columnCount)}%` },
+        isDivided && styles.divided,
+      ]}
+    >
+      <AppText variant="caption" color="secondaryText" align="center" isInFixedArea>
+        {title}
+      </AppText>
+      <FittedAmount text={formatYen(amountYen)} fontSize={17} maxWidth={columnWidth - SPACE.xs} />
+      {note !== undefined && (
+        <AppText variant="small" color="secondaryText" isInFixedArea>
+          {note}
+        </AppText>
+      )}
+    </View>
+  );
+});
+
 /** Amounts in divided columns. Four make two rows of two; more wrap after every third. */
 export function MetricColumns({ metrics }: { metrics: readonly Metric[] }) {
   const styles = useStyles();
   const columnCount = metrics.length === 4 ? 2 : Math.min(metrics.length, 3);
-  const columnWidth = useCardContentWidth() / columnCount;
   return (
     <View style={styles.grid}>
-      {metrics.map(({ title, amountYen, note }, index) => (
-        <View
-          key={title}
-          accessible
-          role="group"
-          aria-label={[title, formatYen(amountYen), note].filter(Boolean).join(' ')}
-          style={[
-            styles.column,
-            { flexBasis: `${Math.floor(100 / columnCount)}%` },
-            index % columnCount > 0 && styles.divided,
-          ]}
-        >
-          <AppText variant="caption" color="secondaryText" align="center" isInFixedArea>
-            {title}
-          </AppText>
-          <FittedAmount
-            text={formatYen(amountYen)}
-            fontSize={17}
-            maxWidth={columnWidth - SPACE.xs}
-          />
-          {note !== undefined && (
-            <AppText variant="small" color="secondaryText" isInFixedArea>
-              {note}
-            </AppText>
-          )}
-        </View>
+      {metrics.map((metric, index) => (
+        <MetricColumn
+          key={metric.title}
+          {...metric}
+          columnCount={columnCount}
+          isDivided={index % columnCount > 0}
+        />
       ))}
     </View>
   );

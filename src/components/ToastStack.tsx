@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useContext } from 'react';
+import { memo, useContext } from 'react';
 import { Animated, View } from 'react-native';
 
 import { useFollowingNumber } from '@/hooks/useAnimatedNumber';
@@ -11,7 +11,7 @@ import { AppText } from './AppText';
 import { Control } from './Control';
 import { Icon } from './Icon';
 
-function ToastView({ toast }: { toast: Toast }) {
+const ToastView = memo(function ToastView({ toast }: { toast: Toast }) {
   const t = useTranslate();
   const styles = useStyles();
   const opacity = useFollowingNumber(1, DURATION_MS.fade, 0);
@@ -38,7 +38,7 @@ function ToastView({ toast }: { toast: Toast }) {
       )}
     </Animated.View>
   );
-}
+});
 
 /** The toasts, `bottom` points above the lower edge of the parent, on the focused screen only. */
 export function ToastStack({ bottom = SPACE.sm }: { bottom?: number }) {

@@ -12,7 +12,7 @@ export function useCurrentMonth(): string {
 
 export type HistoryMonths = ReturnType<typeof useHistoryMonths>;
 
-/** The month that History shows. Only the six months of its chart are loaded. */
+/** The month that History shows. It loads first, then the other five months of its chart. */
 export function useHistoryMonths() {
   const dispatch = useAppDispatch();
   const currentMonth = useCurrentMonth();
@@ -29,15 +29,16 @@ export function useHistoryMonths() {
   useEffect(() => {
     if (storedMonths === null)
       void dispatch(listStoredMonths()).then((isListed) => setHasListFailed(!isListed));
-    else void dispatch(loadMonths(chartMonths));
-  }, [dispatch, storedMonths, chartMonths, retryCount]);
+    else void dispatch(loadMonths([month])).then(() => dispatch(loadMonths(chartMonths)));
+  }, [dispatch, storedMonths, month, chartMonths, retryCount]);
 
   return {
     month,
     currentMonth,
     chartMonths,
     records,
-    hasLoaded: storedMonths !== null && chartMonths.every((chartMonth) => chartMonth in records),
+    /** The record of `month`, once it has loaded. */
+    record: storedMonths === null ? undefined : records[month],
     isEmpty: storedMonths?.length === 0,
     hasListFailed,
     hasEarlierMonth: month > earliestMonth,

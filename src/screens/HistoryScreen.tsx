@@ -46,11 +46,11 @@ function HistoryContent() {
     );
   }
   if (history.isEmpty) return <EmptyHistory />;
-  if (!history.hasLoaded) return <LoadingState />;
+  if (history.record === undefined) return <LoadingState />;
   return (
     <>
       <MonthSummary history={history} />
-      <PurchaseList history={history} />
+      <PurchaseList month={history.month} record={history.record} onRetry={history.retryLoading} />
       <DeleteHistoryButton />
     </>
   );

@@ -1,20 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useCallback, useDeferredValue, useState } from 'react';
-import { FlatList, View, type ListRenderItemInfo } from 'react-native';
+import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 
 import type { CartItem } from '@/domain/cart/types';
 import { useItemDeletion } from '@/hooks/useItemDeletion';
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
 import { useAppSelector } from '@/store/hooks';
 import { selectDiscountRules, selectDisplayMode, selectItems } from '@/store/selectors';
-import { createStylesHook, RADIUS, SIZE, SPACE } from '@/theme';
+import { SIZE, SPACE } from '@/theme';
 
 import { ACTION_BAR_OVERHANG } from './ActionBar';
 import { CartListFooter } from './CartListFooter';
 import { CartListHeader } from './CartListHeader';
-import { CartRow } from './CartRow';
+import { CartRowFrame } from './CartRowFrame';
 import { EmptyCart } from './EmptyCart';
-import { NewRowHighlight } from './NewRowHighlight';
 
 /** The scroll offset at which the summary card's total has left the screen. */
 const TOTAL_HIDDEN_OFFSET = 100;
@@ -27,7 +26,6 @@ const ItemList = memo(function ItemList({
   items,
   onTotalHiddenChange,
 }: CartListProps & { items: CartItem[] }) {
-  const styles = useStyles();
   const rules = useAppSelector(selectDiscountRules);
   const displayMode = useAppSelector(selectDisplayMode);
   const { openScreen } = useScreenNavigation();
@@ -42,22 +40,17 @@ const ItemList = memo(function ItemList({
 
   function renderRow({ item, index }: ListRenderItemInfo<CartItem>) {
     return (
-      <View
-        style={[
-          styles.row,
-          index === 0 && styles.firstRow,
-          index === items.length - 1 && styles.lastRow,
-        ]}
-      >
-        <CartRow
-          item={item}
-          rules={rules}
-          displayMode={displayMode}
-          onEdit={editItem}
-          onDelete={deleteItem}
-        />
-        {!seenItemIds.has(item.id) && <NewRowHighlight itemId={item.id} onSeen={markItemSeen} />}
-      </View>
+      <CartRowFrame
+        isFirst={index === 0}
+        isLast={index === items.length - 1}
+        isNew={!seenItemIds.has(item.id)}
+        onSeen={markItemSeen}
+        item={item}
+        rules={rules}
+        displayMode={displayMode}
+        onEdit={editItem}
+        onDelete={deleteItem}
+      />
     );
   }
 
@@ -87,7 +80,7 @@ export function CartList(props: CartListProps) {
   return <ItemList items={useIsFocused() ? items : deferredItems} {...props} />;
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     width: '100%',
@@ -96,11 +89,4 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACE.lg,
     paddingBottom: ACTION_BAR_OVERHANG + SPACE.md,
   },
-  row: { overflow: 'hidden', borderWidth: 1, borderTopWidth: 0, borderColor: colors.border },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
-  lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-}));
+});

@@ -14,7 +14,7 @@ import { Icon } from '../Icon';
 import { describeItem, ItemSummary } from '../ItemSummary';
 import { RowControl } from '../RowControl';
 
-interface CartRowProps {
+export interface CartRowProps {
   item: CartItem;
   rules: DiscountRules;
   displayMode: PriceBasis;

@@ -46,7 +46,7 @@ export function MonthSummary({ history }: { history: HistoryMonths }) {
         />
       </Inline>
       <Card style={styles.card}>
-        {records[month]?.problem === null && (
+        {history.record?.problem === null && (
           <>
             <BudgetOverview
               testID="month-total"

@@ -1,17 +1,16 @@
 import { formatYen } from '@/domain/formatYen';
 import { countUnits, getPaidAmount, type Purchase } from '@/domain/history/purchase';
-import type { HistoryMonths } from '@/hooks/useHistoryMonths';
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
 import { useTranslate } from '@/hooks/useTranslate';
 import { describeRemainder, joinDetails } from '@/i18n/describe';
 import { formatDay } from '@/i18n/formatDate';
 import type { Translate } from '@/i18n/translate';
+import type { MonthRecord } from '@/store/historySlice';
 
 import { Button } from '../Button';
 import { Card, RowCard } from '../Card';
 import { LinkRow } from '../FormRows';
 import { Note } from '../Note';
-import { LoadingState } from '../StateMessage';
 
 export function describePurchase(t: Translate, purchase: Purchase): string {
   const { budgetYen } = purchase;
@@ -24,22 +23,22 @@ export function describePurchase(t: Translate, purchase: Purchase): string {
   ]);
 }
 
-export function PurchaseList({
-  history: { month, records, retryLoading },
-}: {
-  history: HistoryMonths;
-}) {
+interface PurchaseListProps {
+  month: string;
+  record: MonthRecord;
+  onRetry(): void;
+}
+
+export function PurchaseList({ month, record, onRetry }: PurchaseListProps) {
   const t = useTranslate();
   const { openScreen } = useScreenNavigation();
-  const record = records[month];
-  if (record === undefined) return <LoadingState />;
 
   if (record.problem !== null) {
     return (
       <Card>
         <Note icon="triangleAlert" color="warningText" text={t(`history.${record.problem}`)} />
         {record.problem === 'readFailed' && (
-          <Button title={t('common.retry')} variant="secondary" isCompact onPress={retryLoading} />
+          <Button title={t('common.retry')} variant="secondary" isCompact onPress={onRetry} />
         )}
       </Card>
     );

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
 import { useFollowingNumber } from '@/hooks/useAnimatedNumber';
@@ -19,7 +19,11 @@ interface MicrophoneButtonProps {
 }
 
 /** Listens while it is held. A tap, or a screen reader's activation, toggles listening. */
-export function MicrophoneButton({ isListening, onStart, onStop }: MicrophoneButtonProps) {
+export const MicrophoneButton = memo(function MicrophoneButton({
+  isListening,
+  onStart,
+  onStop,
+}: MicrophoneButtonProps) {
   const t = useTranslate();
   const styles = useStyles();
   const diameter = useIsShortWindow() ? 64 : 96;
@@ -72,7 +76,7 @@ export function MicrophoneButton({ isListening, onStart, onStop }: MicrophoneBut
       </AppText>
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   area: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.sm },

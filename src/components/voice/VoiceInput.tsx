@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { usePermission } from '@/hooks/usePermission';
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
@@ -24,6 +25,8 @@ export function VoiceInput() {
   const { status, requestPermission } = usePermission(useServices().speechInput);
   const voice = useVoiceEntry();
   const { speech, fields } = voice;
+  const startListening = useLatestCallback(speech.startListening);
+  const stopListening = useLatestCallback(speech.stopListening);
   // The microphone button is hidden while the keyboard is open, so that the amount stays visible.
   const [isTyping, setIsTyping] = useState(false);
 
@@ -55,8 +58,8 @@ export function VoiceInput() {
           {!isTyping && (
             <MicrophoneButton
               isListening={speech.isListening}
-              onStart={speech.startListening}
-              onStop={speech.stopListening}
+              onStart={startListening}
+              onStop={stopListening}
             />
           )}
           <ButtonRow

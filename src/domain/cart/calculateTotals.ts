@@ -12,9 +12,10 @@ export interface Totals {
 }
 
 export function calculateTotals(cart: PricedCart): Totals {
-  const subtotals = TAX_RATES.filter((taxRate) =>
-    cart.items.some((item) => item.taxRate === taxRate),
-  ).map((taxRate) => calculateSubtotal(createRateGroup(cart, taxRate)));
+  const cartRates = new Set(cart.items.map((item) => item.taxRate));
+  const subtotals = TAX_RATES.filter((taxRate) => cartRates.has(taxRate)).map((taxRate) =>
+    calculateSubtotal(createRateGroup(cart, taxRate)),
+  );
   return {
     totalYen: sumBy(subtotals, (subtotal) => subtotal.totalYen),
     taxYen: sumBy(subtotals, (subtotal) => subtotal.taxYen),

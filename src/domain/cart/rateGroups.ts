@@ -19,13 +19,16 @@ export interface RateSubtotal {
   taxYen: number;
 }
 
+/** Adds those of `items` that have the rate of `group`. */
 export function addItemsToGroup(
   group: RateGroup,
   items: readonly PricedItem[],
   rules: DiscountRules,
 ): RateGroup {
   const sums = { excluded: group.excludedYen, included: group.includedYen };
-  for (const item of items) sums[item.basis] += calculateLineAmount(item, rules);
+  for (const item of items) {
+    if (item.taxRate === group.taxRate) sums[item.basis] += calculateLineAmount(item, rules);
+  }
   return { ...group, excludedYen: sums.excluded, includedYen: sums.included };
 }
 
@@ -34,11 +37,7 @@ export function createRateGroup(cart: PricedCart, taxRate: TaxRate): RateGroup {
     coupon.taxRate === taxRate ? coupon.amountYen : 0,
   );
   const emptyGroup: RateGroup = { taxRate, excludedYen: 0, includedYen: 0, couponYen };
-  return addItemsToGroup(
-    emptyGroup,
-    cart.items.filter((item) => item.taxRate === taxRate),
-    cart,
-  );
+  return addItemsToGroup(emptyGroup, cart.items, cart);
 }
 
 /** Coupons come off the tax-excluded sum first, then the tax-included sum, never below zero. */

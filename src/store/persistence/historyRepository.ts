@@ -1,5 +1,3 @@
-import * as v from 'valibot';
-
 import type { Purchase } from '@/domain/history/purchase';
 import type { KeyValueStorage } from '@/services/types';
 
@@ -35,7 +33,7 @@ export function createHistoryRepository(storage: KeyValueStorage) {
     const stored = await readMonth(month);
     const purchases = update(stored.status === 'valid' ? stored.value.purchases : []);
     // One invalid purchase would make the whole month unreadable.
-    v.assert(monthSchema, { purchases });
+    monthSchema.parse({ purchases }, { mode: 'strip' });
     const json = serializeValue({ purchases });
     const byteCount = new TextEncoder().encode(json).length;
     if (byteCount > MAX_MONTH_BYTES) {

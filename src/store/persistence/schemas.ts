@@ -1,6 +1,6 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
-import { BUDGET_RANGE, findCartRefusal } from '@/domain/cart/refusals';
+import { BUDGET_RANGE, findCartRefusal, findRangeRefusal } from '@/domain/cart/refusals';
 import {
   DISCOUNT_ROUNDINGS,
   FOOD_TAX_RATES,
@@ -12,65 +12,69 @@ import {
 import type { Purchase } from '@/domain/history/purchase';
 import { DEFAULT_RATES, LOCALES, THEME_PREFERENCES, type Settings } from '@/domain/settings';
 
-export type StoredSchema<T> = v.GenericSchema<unknown, T>;
+export type StoredSchema<T> = v.Type<T>;
 
-const wholeNumber = v.pipe(v.number(), v.integer(), v.minValue(0));
-const budget = v.nullable(
-  v.pipe(wholeNumber, v.minValue(BUDGET_RANGE.min), v.maxValue(BUDGET_RANGE.max)),
-);
-const taxRate = v.picklist(TAX_RATES);
-const basis = v.picklist(PRICE_BASES);
+function createEnumSchema<const Value extends string | number>(values: readonly Value[]) {
+  return v.union(...values.map((value) => v.literal(value)));
+}
+
+const wholeNumber = v.number().assert((value) => Number.isInteger(value) && value >= 0);
+const budget = v
+  .number()
+  .assert((value) => findRangeRefusal(value, BUDGET_RANGE) === null)
+  .nullable();
+const taxRate = createEnumSchema(TAX_RATES);
+const basis = createEnumSchema(PRICE_BASES);
 
 const itemEntries = {
   priceYen: wholeNumber,
   quantity: wholeNumber,
   taxRate,
   basis,
-  source: v.picklist(ITEM_SOURCES),
-  label: v.nullable(v.string()),
-  discount: v.nullable(
-    v.variant('type', [
+  source: createEnumSchema(ITEM_SOURCES),
+  label: v.string().nullable(),
+  discount: v
+    .union(
       v.object({ type: v.literal('percent'), percent: wholeNumber }),
       v.object({ type: v.literal('amount'), amountYen: wholeNumber }),
       v.object({ type: v.literal('multiBuy'), unitCount: wholeNumber, priceYen: wholeNumber }),
-    ]),
-  ),
+    )
+    .nullable(),
   isCartDiscountExempt: v.boolean(),
 };
 
-const cartDiscount = v.nullable(
-  v.object({
+const cartDiscount = v
+  .object({
     numerator: wholeNumber,
     denominator: wholeNumber,
-    scope: v.picklist(['all', 'food']),
-  }),
-);
+    scope: createEnumSchema(['all', 'food']),
+  })
+  .nullable();
 
-export const cartSchema: StoredSchema<Cart> = v.pipe(
-  v.object({
+export const cartSchema: StoredSchema<Cart> = v
+  .object({
     items: v.array(v.object({ ...itemEntries, id: v.string(), createdAt: v.string() })),
     budgetYen: budget,
-    giftCertificates: v.nullable(v.object({ faceValueYen: wholeNumber, count: wholeNumber })),
+    giftCertificates: v.object({ faceValueYen: wholeNumber, count: wholeNumber }).nullable(),
     displayMode: basis,
     cartDiscount,
     coupons: v.array(v.object({ id: v.string(), amountYen: wholeNumber, taxRate })),
-    discountRounding: v.picklist(DISCOUNT_ROUNDINGS),
-    pairBasis: v.nullable(basis),
-    pendingCheckout: v.nullable(v.object({ purchaseId: v.string(), month: v.string() })),
+    discountRounding: createEnumSchema(DISCOUNT_ROUNDINGS),
+    pairBasis: basis.nullable(),
+    pendingCheckout: v.object({ purchaseId: v.string(), month: v.string() }).nullable(),
     updatedAt: v.string(),
-  }),
-  v.check((cart) => findCartRefusal(cart) === null),
-);
+  })
+  .assert((cart) => findCartRefusal(cart) === null);
 
 export const settingsSchema: StoredSchema<Settings> = v.object({
-  defaultRate: v.picklist(DEFAULT_RATES),
+  defaultRate: createEnumSchema(DEFAULT_RATES),
   defaultBasis: basis,
-  foodTaxRate: v.picklist(FOOD_TAX_RATES),
-  answeredFoodRateDate: v.nullable(v.string()),
+  foodTaxRate: createEnumSchema(FOOD_TAX_RATES),
+  answeredFoodRateDate: v.string().nullable(),
   volumeCapture: v.boolean(),
   haptics: v.boolean(),
-  locale: v.picklist(LOCALES),
-  theme: v.picklist(THEME_PREFERENCES),
+  locale: createEnumSchema(LOCALES),
+  theme: createEnumSchema(THEME_PREFERENCES),
   lastBudgetYen: budget,
   monthlyBudgetYen: budget,
 });
@@ -79,7 +83,7 @@ export const monthSchema: StoredSchema<{ purchases: Purchase[] }> = v.object({
   purchases: v.array(
     v.object({
       id: v.string(),
-      localDateTime: v.pipe(v.string(), v.regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d$/)),
+      localDateTime: v.string().assert((text) => /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d$/.test(text)),
       rows: v.array(v.object({ ...itemEntries, totalYen: wholeNumber })),
       totalYen: wholeNumber,
       taxYen: wholeNumber,
@@ -89,7 +93,7 @@ export const monthSchema: StoredSchema<{ purchases: Purchase[] }> = v.object({
       cartDiscount,
       savedYen: wholeNumber,
       budgetYen: budget,
-      correctedYen: v.nullable(wholeNumber),
+      correctedYen: wholeNumber.nullable(),
     }),
   ),
 });

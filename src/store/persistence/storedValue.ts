@@ -1,5 +1,5 @@
+import * as v from '@badrap/valita';
 import { nanoid } from '@reduxjs/toolkit';
-import * as v from 'valibot';
 
 import type { KeyValueStorage } from '@/services/types';
 
@@ -7,11 +7,7 @@ import type { StoredSchema } from './schemas';
 
 const SCHEMA_VERSION = 1;
 
-const envelopeSchema = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.looseObject({ schemaVersion: v.literal(SCHEMA_VERSION) }),
-);
+const envelopeSchema = v.object({ schemaVersion: v.literal(SCHEMA_VERSION) }).rest(v.unknown());
 
 export type StoredValue<T> =
   | { status: 'missing' }
@@ -27,12 +23,14 @@ export async function readStoredValue<T>(
 ): Promise<StoredValue<T>> {
   const json = await storage.getItem(key);
   if (json === null) return { status: 'missing' };
-  const envelope = v.safeParse(envelopeSchema, json);
-  if (!envelope.success) return { status: 'unreadable', json };
-  const content = v.safeParse(schema, envelope.output, { abortEarly: true });
-  return content.success
-    ? { status: 'valid', value: content.output }
-    : { status: 'unreadable', json };
+  try {
+    return {
+      status: 'valid',
+      value: schema.parse(envelopeSchema.parse(JSON.parse(json)), { mode: 'strip' }),
+    };
+  } catch {
+    return { status: 'unreadable', json };
+  }
 }
 
 export function serializeValue(value: object): string {
