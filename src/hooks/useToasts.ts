@@ -1,4 +1,12 @@
-import { createContext, useCallback, useContext, useMemo, useRef, useState } from 'react';
+import {
+  createContext,
+  startTransition,
+  useCallback,
+  useContext,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 
 import { useServices } from '@/services/ServicesContext';
 
@@ -34,10 +42,13 @@ export function useToastState(): [readonly Toast[], ToastActions] {
     (content: ToastContent) => {
       const id = nextId.current++;
       const dismiss = () => setToasts((current) => current.filter((toast) => toast.id !== id));
-      setToasts((current) => {
-        const keptToasts = current.filter((toast) => toast.onUndo || content.keepsMessages);
-        return [...keptToasts, { ...content, id, dismiss }];
-      });
+      // A toast fades in, so it need not delay the change that it reports.
+      startTransition(() =>
+        setToasts((current) => {
+          const keptToasts = current.filter((toast) => toast.onUndo || content.keepsMessages);
+          return [...keptToasts, { ...content, id, dismiss }];
+        }),
+      );
       setTimeout(dismiss, TOAST_DURATION_MS);
       device.announceMessage(content.message);
     },

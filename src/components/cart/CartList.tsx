@@ -62,7 +62,7 @@ const ItemList = memo(function ItemList({
       ListEmptyComponent={EmptyCart}
       ListFooterComponent={CartListFooter}
       initialNumToRender={8}
-      windowSize={3}
+      windowSize={2}
       removeClippedSubviews={false}
       scrollEventThrottle={32}
       onScroll={({ nativeEvent }) =>
