@@ -11,7 +11,7 @@ import { RowControl } from './RowControl';
 
 const THUMB_TRAVEL = 20;
 /** The window width, at normal text size, below which the icon is omitted. */
-const MIN_WIDTH_FOR_ICON = 260;
+const MIN_WIDTH_FOR_ICON = { withoutValue: 260, withValue: 350 };
 
 interface RowTextProps {
   title: string;
@@ -81,9 +81,10 @@ interface LinkRowProps extends RowTextProps {
 
 export function LinkRow({ icon, value, onPress, ...text }: LinkRowProps) {
   const { width, fontScale } = useWindowDimensions();
+  const minWidthForIcon = MIN_WIDTH_FOR_ICON[value === undefined ? 'withoutValue' : 'withValue'];
   return (
     <RowControl label={[text.title, text.hint, value].filter(Boolean).join(', ')} onPress={onPress}>
-      {width / fontScale >= MIN_WIDTH_FOR_ICON && <IconTile icon={icon} />}
+      {width / fontScale >= minWidthForIcon && <IconTile icon={icon} />}
       <RowText {...text} />
       {value !== undefined && (
         <AppText variant="amount" isInFixedArea>

@@ -1,12 +1,12 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { formatYen } from '@/domain/formatYen';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useIsShortWindow } from '@/hooks/useWindowLayout';
 import { useAppSelector } from '@/store/hooks';
 import { selectBudgetStatus } from '@/store/selectors';
-import { SPACE } from '@/theme';
+import { MAX_FONT_SCALE, SPACE } from '@/theme';
 
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -40,6 +40,8 @@ export const RunningTotal = memo(function RunningTotal() {
   const t = useTranslate();
   const status = useAppSelector(selectBudgetStatus);
   const isShortWindow = useIsShortWindow();
+  // With large text on a short window, the entry below needs the height.
+  const showsBudget = useWindowDimensions().fontScale < MAX_FONT_SCALE.fixedArea || !isShortWindow;
   return (
     <Card style={[styles.card, isShortWindow && styles.shortCard]}>
       <Spread>
@@ -49,9 +51,9 @@ export const RunningTotal = memo(function RunningTotal() {
           </AppText>
           <TotalFigure />
         </Inline>
-        <Remainder status={status} />
+        {showsBudget && <Remainder status={status} />}
       </Spread>
-      <BudgetBar status={status} />
+      {showsBudget && <BudgetBar status={status} />}
     </Card>
   );
 });

@@ -13,7 +13,7 @@ export function KeypadFallback({ title, children }: { title: string; children: R
   return (
     <Screen
       title={title}
-      isFooterOnPage
+
       footer={
         <Button
           title={t('common.useKeypad')}
