@@ -73,11 +73,12 @@ const ItemList = memo(function ItemList({
   );
 });
 
-/** While an entry screen covers the list, its rows render after that screen has responded. */
+/** While another screen covers the list, or only starts to slide away, the rows render after the total. */
 export function CartList(props: CartListProps) {
   const items = useAppSelector(selectItems);
   const deferredItems = useDeferredValue(items);
-  return <ItemList items={useIsFocused() ? items : deferredItems} {...props} />;
+  const isUncovered = useDeferredValue(useIsFocused());
+  return <ItemList items={isUncovered ? items : deferredItems} {...props} />;
 }
 
 const styles = StyleSheet.create({
