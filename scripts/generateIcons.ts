@@ -1,4 +1,4 @@
-/** Renders the icons and splash images in assets/. Run with `npx tsx scripts/generateIcons.ts`. */
+/** Renders the icons and splash images in assets/. Run with `npm run icons`. */
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
