@@ -37,3 +37,10 @@ test('iOS text recognition ignores the physical device orientation', () => {
     readLibraryFile('react-native-vision-camera-ocr-plus/ios/HybridTextRecognizer.swift'),
   ).toContain('let uiOrient = UIImage.Orientation.right');
 });
+
+test('Android speech recognition writes no transcript to the system log', () => {
+  const source = readLibraryFile(
+    'expo-speech-recognition/android/src/main/java/expo/modules/speechrecognition/ExpoSpeechService.kt',
+  );
+  expect(source).not.toMatch(/log\(.*\$(resultsList|nonEmptyStrings)/);
+});
