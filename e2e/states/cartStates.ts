@@ -16,6 +16,8 @@ export const CART_STATES: ScreenStates = {
   'cart-no-budget': (app) => launchGroceries(app, { budgetYen: null }),
   'cart-normal': (app) => launchGroceries(app),
   'cart-warning': (app) => launchGroceries(app, { budgetYen: 5000 }),
+  'cart-warning-tax-excluded': (app) =>
+    launchGroceries(app, { budgetYen: 5000, displayMode: 'excluded' }),
   'cart-exactly-100-percent': (app) => launchGroceries(app, { budgetYen: 4098 }),
   'cart-over': (app) => launchGroceries(app, { budgetYen: 4000 }),
   'cart-tax-excluded': (app) => launchGroceries(app, { displayMode: 'excluded' }),
