@@ -1,4 +1,5 @@
 import { MAX_DISCOUNT_PERCENT, MIN_MULTI_BUY_UNIT_COUNT } from '../cart/limits';
+import { convertBasis } from '../cart/tax';
 import type { ItemDiscount, PriceBasis, TaxRate } from '../cart/types';
 
 import type { Candidate } from './createCandidates';
@@ -33,7 +34,7 @@ function getOfferPrice(offer: Candidate, price: Candidate, taxRate: TaxRate | nu
   if (getOfferBasis(offer, price) === price.basis) return offer.priceYen;
   if (price.basis === 'excluded') return offer.pair?.excludedYen ?? null;
   if (offer.pair) return Math.floor(offer.pair.includedSen / 100);
-  return taxRate === null ? null : Math.floor((offer.priceYen * (100 + taxRate)) / 100);
+  return taxRate === null ? null : convertBasis(offer.priceYen, taxRate, 'excluded', 'included');
 }
 
 function isValidDiscount(discount: ItemDiscount, priceYen: number): boolean {

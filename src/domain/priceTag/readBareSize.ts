@@ -1,4 +1,4 @@
-import { MAX_PRICE_YEN } from '../cart/limits';
+import { findRangeRefusal, PRICE_RANGE } from '../cart/refusals';
 
 import { isInFrame } from './geometry';
 import { readInteger, type Token } from './tokenizeLines';
@@ -14,7 +14,7 @@ export function readBareSize(tokens: readonly Token[], frame: Rect): PriceTagRea
   );
   if (!token || otherToken || !BARE_SIZE.test(token.line.text)) return null;
   const priceYen = readInteger(token);
-  if (!(priceYen >= 1 && priceYen <= MAX_PRICE_YEN)) return null;
+  if (findRangeRefusal(priceYen, PRICE_RANGE) !== null) return null;
   return {
     priceYen,
     basis: null,

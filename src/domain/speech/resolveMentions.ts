@@ -1,4 +1,5 @@
-import { MAX_PRICE_YEN, MAX_QUANTITY } from '../cart/limits';
+import { MAX_QUANTITY } from '../cart/limits';
+import { findRangeRefusal, PRICE_RANGE, QUANTITY_RANGE } from '../cart/refusals';
 import type { FoodTaxRate } from '../cart/types';
 
 import { filterMentions, type Mention, type MentionOf } from './mentions';
@@ -60,10 +61,6 @@ function resolveQuantity(mentions: readonly Mention[], price: PriceMention): num
   return isRecounted || hasConflict(quantities) ? null : (quantities[0] ?? 1);
 }
 
-function isWithinRange(value: number, maximum: number): boolean {
-  return Number.isInteger(value) && value >= 1 && value <= maximum;
-}
-
 /** Combines `mentions` into one item, and refuses conflicts and out-of-range values. */
 export function resolveMentions(
   mentions: readonly Mention[],
@@ -82,8 +79,8 @@ export function resolveMentions(
   if (quantity === null || isAmbiguous || !Number.isInteger(price.value)) {
     return { error: 'noPrice' };
   }
-  if (!isWithinRange(price.value, MAX_PRICE_YEN)) return { error: 'priceOutOfRange' };
-  if (!isWithinRange(quantity, MAX_QUANTITY)) return { error: 'quantityOutOfRange' };
+  if (findRangeRefusal(price.value, PRICE_RANGE) !== null) return { error: 'priceOutOfRange' };
+  if (findRangeRefusal(quantity, QUANTITY_RANGE) !== null) return { error: 'quantityOutOfRange' };
 
   const isReducedRate = filterMentions(mentions, 'reducedRate').length > 0;
   return {
