@@ -73,7 +73,7 @@ export function ControlPanel({ simulator, isSmall, onSmallChange, onRestart }: C
     restartWith({ history: createSampleHistory(month, 8, [1, 3, 5, 8, 10]) });
   }
 
-  function reinstall() {
+  function reinstallApp() {
     localStorage.clear();
     onRestart();
   }
@@ -181,7 +181,7 @@ export function ControlPanel({ simulator, isSmall, onSmallChange, onRestart }: C
       <h2 style={styles.heading}>Restart the app</h2>
       <div style={styles.buttons}>
         <button onClick={onRestart}>As it is</button>
-        <button onClick={reinstall}>Fresh install</button>
+        <button onClick={reinstallApp}>Fresh install</button>
         <button
           onClick={() =>
             restartWith({ cart: createSampleCart(createGroceryItems('ja'), { budgetYen: 5000 }) })

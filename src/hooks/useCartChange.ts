@@ -19,15 +19,14 @@ export function useRefusalToast(): (refusal: Refusal) => void {
   );
 }
 
-/** Returns a function that applies a cart action, or shows its refusal and returns false. */
-export function useCartChange(): (action: UnknownAction) => boolean {
+/** Returns a function that applies a cart action, or shows its refusal. */
+export function useCartChange(): (action: UnknownAction) => void {
   const dispatch = useAppDispatch();
   const showRefusal = useRefusalToast();
   return useCallback(
     (action) => {
       const refusal = dispatch(changeCart(action));
       if (refusal !== null) showRefusal(refusal);
-      return refusal === null;
     },
     [dispatch, showRefusal],
   );

@@ -14,7 +14,7 @@ async function startScanning(props) {
   return preview;
 }
 
-function recognize(lines, frame) {
+function recognizeLines(lines, frame) {
   completeRecognition(lines);
   sendFrame(frame);
 }
@@ -29,15 +29,15 @@ describe('cached results', () => {
 
   test('the same text in a shifted box is a second recognition', async () => {
     const { onTextFrame } = await startScanning();
-    recognize([PRICE_LINE]);
-    recognize([{ ...PRICE_LINE, x: 201 }]);
+    recognizeLines([PRICE_LINE]);
+    recognizeLines([{ ...PRICE_LINE, x: 201 }]);
     expect(onTextFrame).toHaveBeenCalledTimes(2);
   });
 
   test('an empty recognition is forwarded', async () => {
     const { onTextFrame } = await startScanning();
-    recognize([PRICE_LINE]);
-    recognize([]);
+    recognizeLines([PRICE_LINE]);
+    recognizeLines([]);
     expect(onTextFrame).toHaveBeenLastCalledWith(expect.objectContaining({ lines: [] }));
   });
 
@@ -57,7 +57,7 @@ describe('cached results', () => {
     const preview = await startScanning();
     await preview.updateProps({ isActive: false });
     sendFrame();
-    recognize([PRICE_LINE]);
+    recognizeLines([PRICE_LINE]);
     expect(preview.onTextFrame).not.toHaveBeenCalled();
   });
 
@@ -65,7 +65,7 @@ describe('cached results', () => {
     const preview = await startScanning();
     const onTextFrame = jest.fn();
     await preview.updateProps({ onTextFrame });
-    recognize([PRICE_LINE]);
+    recognizeLines([PRICE_LINE]);
     expect(onTextFrame).toHaveBeenCalledTimes(1);
   });
 });
@@ -73,7 +73,7 @@ describe('cached results', () => {
 describe('coordinates', () => {
   test('lines and target frame are in pixels of the upright image', async () => {
     const { onTextFrame } = await startScanning();
-    recognize([PRICE_LINE]);
+    recognizeLines([PRICE_LINE]);
     const crop = getCrop({ width: 1080, height: 1440 });
     expect(onTextFrame).toHaveBeenCalledWith({
       lines: [{ ...PRICE_LINE, x: crop.x + 200, y: crop.y + 150 }],
@@ -83,7 +83,7 @@ describe('coordinates', () => {
 
   test('the crop follows a frame size other than the requested one', async () => {
     const { onTextFrame } = await startScanning();
-    recognize([PRICE_LINE], { width: 1280, height: 720, dispose() {} });
+    recognizeLines([PRICE_LINE], { width: 1280, height: 720, dispose() {} });
     const { targetFrame } = onTextFrame.mock.lastCall[0];
     const crop = getCrop({ width: 720, height: 1280 });
     expect(targetFrame.x - crop.x).toBeGreaterThanOrEqual(targetFrame.width * 0.2);

@@ -19,7 +19,7 @@ let unsubscribe;
 
 const runTimers = () => jest.runAllTimersAsync();
 
-async function subscribe(initialState) {
+async function subscribeToKeys(initialState) {
   resetVolumeState(initialState);
   unsubscribe = captureKeys.subscribe(onKeyEvent);
   await runTimers();
@@ -42,18 +42,18 @@ afterEach(async () => {
 
 describe.each([0, 0.4, 1])('at volume level %s', (level) => {
   test('subscribing causes no key event', async () => {
-    await subscribe({ level });
+    await subscribeToKeys({ level });
     expect(onKeyEvent).not.toHaveBeenCalled();
   });
 
   test.each(['up', 'down'])('each volume-%s press is one key event', async (direction) => {
-    await subscribe({ level });
+    await subscribeToKeys({ level });
     for (let count = 0; count < 20; count++) await pressKey(direction);
     expect(onKeyEvent).toHaveBeenCalledTimes(20);
   });
 
   test('unsubscribing restores the level', async () => {
-    await subscribe({ level });
+    await subscribeToKeys({ level });
     await pressKey('up');
     unsubscribe();
     await runTimers();
@@ -61,7 +61,7 @@ describe.each([0, 0.4, 1])('at volume level %s', (level) => {
   });
 
   test('an immediate second subscription gets no event from the first one', async () => {
-    await subscribe({ level });
+    await subscribeToKeys({ level });
     unsubscribe();
     unsubscribe = captureKeys.subscribe(onKeyEvent);
     await runTimers();
@@ -69,7 +69,7 @@ describe.each([0, 0.4, 1])('at volume level %s', (level) => {
   });
 
   test('an immediate second subscription restores the original level', async () => {
-    await subscribe({ level });
+    await subscribeToKeys({ level });
     unsubscribe();
     unsubscribe = captureKeys.subscribe(onKeyEvent);
     await runTimers();
@@ -80,7 +80,7 @@ describe.each([0, 0.4, 1])('at volume level %s', (level) => {
 });
 
 test('the volume indicator is hidden only during the subscription', async () => {
-  await subscribe();
+  await subscribeToKeys();
   expect(volumeState.isIndicatorVisible).toBe(false);
   unsubscribe();
   await runTimers();
@@ -88,13 +88,13 @@ test('the volume indicator is hidden only during the subscription', async () => 
 });
 
 test('a change of another stream is no key event', async () => {
-  await subscribe();
+  await subscribeToKeys();
   emitVolumeEvent({ volume: 0.9, type: 'ring' });
   expect(onKeyEvent).not.toHaveBeenCalled();
 });
 
 test('no key event follows unsubscribing', async () => {
-  await subscribe();
+  await subscribeToKeys();
   unsubscribe();
   emitVolumeEvent({ volume: 0.9 });
   expect(onKeyEvent).not.toHaveBeenCalled();
@@ -112,9 +112,9 @@ test.each([0, 1, 2, 4, 8])('unsubscribing after %i microtasks restores all', asy
 test('a failed subscription does not block the next one', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
   jest.spyOn(VolumeManager, 'getVolume').mockRejectedValueOnce(new Error('No audio service'));
-  await subscribe();
+  await subscribeToKeys();
   unsubscribe();
-  await subscribe();
+  await subscribeToKeys();
   await pressKey('up');
   expect(onKeyEvent).toHaveBeenCalledTimes(1);
 });
@@ -131,7 +131,7 @@ test('importing the adapter does not load the volume library', () => {
 if (Platform.OS === 'android') {
   test.each([15, 25, 30, 100])('every level of %i steps works and is restored', async (count) => {
     for (let step = 0; step <= count; step++) {
-      await subscribe({ level: step / count, stepCount: count });
+      await subscribeToKeys({ level: step / count, stepCount: count });
       await pressKey('down');
       unsubscribe();
       await runTimers();
@@ -150,7 +150,7 @@ test('the shutter key is observed only during the subscription', async () => {
   requireOptionalNativeModule.mockImplementation(
     (name) => name === 'ShutterKey' && { addListener },
   );
-  await subscribe();
+  await subscribeToKeys();
   listeners.get('onPress')({});
   unsubscribe();
   expect(onKeyEvent).toHaveBeenCalledTimes(1);
